@@ -1,0 +1,12 @@
+package: api
+output: api.gen.go
+generate:
+  gin-server: true
+  strict-server: true
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  exclude-tags: [stream]
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
