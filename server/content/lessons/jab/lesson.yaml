@@ -1,0 +1,99 @@
+order: 1
+title: Jab
+thaiName: Mat Na
+category: punch
+difficulty: 1
+requiredXp: 0
+baseXp: 100
+styleWeights: { muay_mat: 1.5, muay_bouk: 1.2, muay_kiao: 1.3 }
+cameraSide: rear
+introduction: Your quickest punch. It finds the range, breaks their rhythm and sets up everything else.
+steps:
+  - Stand tall with one walking step between your feet and both hands by your face.
+  - Send your lead fist straight out, turning the knuckles over.
+  - Keep your rear hand on your cheek and your chin behind your shoulder.
+  - Bring the fist back along the same line, as fast as it went.
+technique:
+  noun: jab
+  pluralNoun: jabs
+  actions:
+    - { kind: straight_punch, side: lead }
+criteria:
+  - id: arm_extension
+    title: Arm reaches long
+    description: The arm straightens fully, without locking the elbow.
+    category: extension
+    weight: 1.5
+    passThreshold: 60
+    measurement: { metric: elbow_angle, limb: strike, phase: peak }
+    range:
+      low: { faulty: 120, good: 155, ideal: 178 }
+    wording:
+      target: Full reach
+      good: Your arm reached its full length
+      notVisible: We couldn’t see your punching arm. Film side-on, with nothing between you and the phone.
+      low:
+        slight: Your arm stopped just short of full length
+        clear: Your punch stopped short with the elbow bent
+        severe: Your arm barely opened
+        tip: Reach all the way. Pick a spot at arm’s length and touch it with your knuckles, without locking the elbow.
+  - id: guard
+    title: Rear hand covers
+    description: The rear hand stays on your cheek while the jab is out.
+    category: guard
+    weight: 1
+    passThreshold: 60
+    measurement: { metric: wrist_drop, limb: guard, phase: peak }
+    range:
+      high: { ideal: 0.12, good: 0.45, faulty: 0.8 }
+    wording:
+      target: Guard height
+      good: Your rear hand stayed by your face
+      notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
+      high:
+        slight: Your rear hand slipped below your chin
+        clear: Your rear hand dropped to chest height
+        severe: Your rear hand fell below your chest
+        tip: Keep your rear hand up. Touch your cheek with it as you strike. Try five slow ones.
+  - id: posture
+    title: Stay tall
+    description: Your head stays over your hips as the punch lands.
+    category: balance
+    weight: 1
+    passThreshold: 60
+    measurement: { metric: torso_lean_angle, phase: peak }
+    range:
+      low: { faulty: -22, good: -8, ideal: 1 }
+      high: { ideal: 6, good: 18, faulty: 35 }
+    wording:
+      target: Upright
+      good: You stayed tall
+      notVisible: We couldn’t see your upper body clearly. Film side-on in good light.
+      low:
+        slight: You leaned back a little
+        clear: You leaned away from the strike
+        severe: You fell right back from the strike
+        tip: Stay over your hips. Tuck your chin and keep your weight between both feet.
+      high:
+        slight: Your head drifted forward a little
+        clear: Your head chased your fist
+        severe: You folded forward over your front foot
+        tip: Stay tall. If you need more reach, step in with your feet and leave your head over your hips.
+  - id: retraction
+    title: Quick return
+    description: The fist comes back as fast as it went out.
+    category: recovery
+    weight: 1
+    passThreshold: 60
+    measurement: { metric: retraction_time_ms }
+    range:
+      high: { ideal: 200, good: 550, faulty: 1000 }
+    wording:
+      target: Back to guard
+      good: Your hand came straight back
+      notVisible: The clip ended before your hand came back. Keep filming for a second after your last rep.
+      high:
+        slight: Your hand was a little slow coming back
+        clear: Your arm hung out after the punch
+        severe: You left your arm out for over a second
+        tip: Snap it back. Think of the return as part of the punch, and finish with your glove on your face.
