@@ -1,0 +1,41 @@
+package catalog
+
+import (
+	"crypto/sha256"
+	"fmt"
+	"os"
+	"path/filepath"
+
+	"github.com/gabriel-vasile/mimetype"
+)
+
+// MediaKeyPrefix starts the storage key of every published file. These files are public and immutable.
+const MediaKeyPrefix = "content/"
+
+var contentTypesByExtension = map[string]string{
+	".json": "application/json",
+	".mp4":  "video/mp4",
+	".webp": "image/webp",
+}
+
+// MediaFile is a file of the content directory. Key is derived from its bytes.
+type MediaFile struct {
+	Path        string
+	Key         string
+	ContentType string
+}
+
+// readMediaFile hashes the file at path and checks that its bytes match its extension.
+func readMediaFile(path string) (MediaFile, error) {
+	data, err := os.ReadFile(path)
+	if err != nil {
+		return MediaFile{}, err
+	}
+	extension := filepath.Ext(path)
+	contentType := contentTypesByExtension[extension]
+	if detectedType := mimetype.Detect(data); !detectedType.Is(contentType) {
+		return MediaFile{}, fmt.Errorf("%s: expected %s, detected %s", path, contentType, detectedType)
+	}
+	key := fmt.Sprintf("%s%x%s", MediaKeyPrefix, sha256.Sum256(data), extension)
+	return MediaFile{Path: path, Key: key, ContentType: contentType}, nil
+}
