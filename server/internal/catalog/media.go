@@ -7,10 +7,9 @@ import (
 	"path/filepath"
 
 	"github.com/gabriel-vasile/mimetype"
-)
 
-// MediaKeyPrefix starts the storage key of every published file. These files are public and immutable.
-const MediaKeyPrefix = "content/"
+	"mongkon/server/internal/storage"
+)
 
 var contentTypesByExtension = map[string]string{
 	".json": "application/json",
@@ -36,6 +35,6 @@ func readMediaFile(path string) (MediaFile, error) {
 	if detectedType := mimetype.Detect(data); !detectedType.Is(contentType) {
 		return MediaFile{}, fmt.Errorf("%s: expected %s, detected %s", path, contentType, detectedType)
 	}
-	key := fmt.Sprintf("%s%x%s", MediaKeyPrefix, sha256.Sum256(data), extension)
+	key := fmt.Sprintf("%s%x%s", storage.PublicPrefix, sha256.Sum256(data), extension)
 	return MediaFile{Path: path, Key: key, ContentType: contentType}, nil
 }

@@ -3,23 +3,18 @@ package catalog
 import (
 	"context"
 	"fmt"
-	"io"
 	"os"
 	"slices"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-)
 
-// MediaStore receives the published files.
-type MediaStore interface {
-	HasObject(ctx context.Context, key string) (bool, error)
-	PutObject(ctx context.Context, key, contentType string, content io.Reader) error
-}
+	"mongkon/server/internal/storage"
+)
 
 // PublishContent makes content the catalogue and retires every other style and lesson. It stores the media first and
 // then writes the rows in one transaction, so a running server sees the previous catalogue or the whole new one.
-func PublishContent(ctx context.Context, db *gorm.DB, store MediaStore, content Content) error {
+func PublishContent(ctx context.Context, db *gorm.DB, store storage.Store, content Content) error {
 	for _, file := range content.MediaFiles {
 		if err := storeMediaFile(ctx, store, file); err != nil {
 			return fmt.Errorf("store media: path=%s: %w", file.Path, err)
@@ -31,8 +26,8 @@ func PublishContent(ctx context.Context, db *gorm.DB, store MediaStore, content 
 	return nil
 }
 
-func storeMediaFile(ctx context.Context, store MediaStore, file MediaFile) error {
-	isStored, err := store.HasObject(ctx, file.Key)
+func storeMediaFile(ctx context.Context, store storage.Store, file MediaFile) error {
+	isStored, err := store.Exists(ctx, file.Key)
 	if err != nil || isStored {
 		return err
 	}
@@ -41,7 +36,7 @@ func storeMediaFile(ctx context.Context, store MediaStore, file MediaFile) error
 		return err
 	}
 	defer source.Close()
-	return store.PutObject(ctx, file.Key, file.ContentType, source)
+	return store.Put(ctx, file.Key, file.ContentType, source)
 }
 
 func writeRows(tx *gorm.DB, content Content) error {

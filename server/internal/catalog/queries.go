@@ -9,10 +9,8 @@ import (
 
 	"mongkon/server/internal/analysis/motion"
 	"mongkon/server/internal/analysis/scoring"
+	"mongkon/server/internal/apperror"
 )
-
-// ErrNotFound means that no published style or lesson has the id.
-var ErrNotFound = errors.New("content not found")
 
 // criterionRow is a scoring.Criterion in the criteria table.
 type criterionRow struct {
@@ -45,7 +43,7 @@ func ListStyles(db *gorm.DB) ([]Style, error) {
 	return styles, nil
 }
 
-// GetStyle returns a published style, or ErrNotFound.
+// GetStyle returns a published style, or apperror.ErrNotFound.
 func GetStyle(db *gorm.DB, styleID string) (Style, error) {
 	var style Style
 	if err := db.Take(&style, "id = ? AND NOT is_retired", styleID).Error; err != nil {
@@ -63,11 +61,11 @@ func ListLessons(db *gorm.DB) ([]LessonSummary, error) {
 	return lessons, nil
 }
 
-// GetLesson returns a published lesson with its criteria, or ErrNotFound.
+// GetLesson returns a published lesson with its criteria, or apperror.ErrNotFound.
 func GetLesson(db *gorm.DB, lessonID string) (Lesson, error) {
 	lesson, err := GetLessonIncludingRetired(db, lessonID)
 	if lesson.IsRetired {
-		return Lesson{}, fmt.Errorf("get lesson: id=%q is retired: %w", lessonID, ErrNotFound)
+		return Lesson{}, fmt.Errorf("get lesson: id=%q is retired: %w", lessonID, apperror.ErrNotFound)
 	}
 	return lesson, err
 }
@@ -94,7 +92,7 @@ func GetLessonIncludingRetired(db *gorm.DB, lessonID string) (Lesson, error) {
 
 func translateError(err error) error {
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return ErrNotFound
+		return apperror.ErrNotFound
 	}
 	return err
 }
