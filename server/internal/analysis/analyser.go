@@ -1,0 +1,94 @@
+// Package analysis turns a clip into a verdict: video decodes it, pose tracks the people in it, and scoring judges
+// the repetitions that motion finds in a track.
+package analysis
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"mongkon/server/internal/analysis/motion"
+	"mongkon/server/internal/analysis/pose"
+	"mongkon/server/internal/analysis/posetrack"
+	"mongkon/server/internal/analysis/scoring"
+	"mongkon/server/internal/analysis/video"
+)
+
+// Request names a clip and the rubric that judges it.
+type Request struct {
+	ClipPath string
+	// ClipInfo is the result of video.ProbeClip for ClipPath. When it is nil, the analyser probes the clip.
+	ClipInfo *video.Info
+	Rubric   scoring.Rubric
+	// PreviousScores holds the trainee's last score for each criterion id. It may be nil.
+	PreviousScores map[string]int
+}
+
+// Outcome is an analysed clip. Exactly one of Result and Rejection is set.
+type Outcome struct {
+	Result    *scoring.Result
+	Rejection *motion.Rejection
+	// Track is the trainee's track. It has no frames when the clip shows nobody.
+	Track        posetrack.Track
+	ModelVersion string
+}
+
+// Analyser analyses clips with the real models. It is safe for concurrent use.
+type Analyser struct {
+	estimator *pose.Estimator
+}
+
+// NewAnalyser loads the models. A process needs one Analyser.
+func NewAnalyser(options Options) (*Analyser, error) {
+	estimator, err := pose.NewEstimator(options.ModelDirectory, options.RuntimeLibraryPath)
+	if err != nil {
+		return nil, err
+	}
+	return &Analyser{estimator: estimator}, nil
+}
+
+// Close releases the models. No analysis may be running.
+func (a *Analyser) Close() error {
+	return a.estimator.Close()
+}
+
+// AnalyseClip tracks and scores a clip of any duration. An error wraps video.ErrUnsupported, or is transient.
+func (a *Analyser) AnalyseClip(ctx context.Context, request Request) (Outcome, error) {
+	tracks, err := a.TrackPeople(ctx, request.ClipPath, request.ClipInfo)
+	if err != nil {
+		return Outcome{}, err
+	}
+	return ScoreTracks(tracks, request.Rubric, request.PreviousScores)
+}
+
+// TrackPeople returns at least one track, the most prominent person's first. A nil info probes the clip.
+func (a *Analyser) TrackPeople(ctx context.Context, clipPath string, info *video.Info) ([]posetrack.Track, error) {
+	if info == nil {
+		probed, err := video.ProbeClip(ctx, clipPath)
+		if err != nil {
+			return nil, err
+		}
+		info = &probed
+	}
+	return a.estimator.TrackPeople(ctx, clipPath, *info)
+}
+
+// ScoreTracks returns the outcome of the trainee: the first of tracks that shows the rubric's technique.
+// When none does, it returns the rejection of the first track.
+func ScoreTracks(tracks []posetrack.Track, rubric scoring.Rubric, previousScores map[string]int) (Outcome, error) {
+	var firstRejected Outcome
+	for index, track := range tracks {
+		result, err := scoring.ScoreTrack(track, rubric, previousScores)
+		if err == nil {
+			return Outcome{Result: &result, Track: track, ModelVersion: pose.ModelVersion}, nil
+		}
+		rejection, isRejection := errors.AsType[*motion.Rejection](err)
+		if !isRejection {
+			return Outcome{}, fmt.Errorf("score track: %w", err)
+		}
+		if index == 0 {
+			firstRejected = Outcome{Rejection: rejection, Track: track, ModelVersion: pose.ModelVersion}
+		}
+	}
+	return firstRejected, nil
+}
