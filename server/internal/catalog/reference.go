@@ -1,9 +1,7 @@
 package catalog
 
 import (
-	"encoding/json"
 	"fmt"
-	"os"
 
 	"mongkon/server/internal/analysis/posetrack"
 	"mongkon/server/internal/analysis/scoring"
@@ -11,13 +9,9 @@ import (
 
 // scoreReferenceTrack scores the pose track at path, which must pass rubric. The result has no media keys.
 func scoreReferenceTrack(path string, rubric scoring.Rubric) (ReferenceClip, error) {
-	data, err := os.ReadFile(path)
+	track, err := posetrack.ReadFile(path)
 	if err != nil {
 		return ReferenceClip{}, err
-	}
-	var track posetrack.Track
-	if err := json.Unmarshal(data, &track); err != nil {
-		return ReferenceClip{}, joinFileErrors(path, err)
 	}
 	result, err := scoring.ScoreTrack(track, rubric, nil)
 	if err != nil {
