@@ -1,0 +1,1 @@
+export { StylePickerScreen as default } from '@/features/fighter-style';

@@ -1,0 +1,2 @@
+export { useCurrentFighterStyle } from './queries/useFighterStyles';
+export { StylePickerScreen } from './screens/StylePickerScreen';

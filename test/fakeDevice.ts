@@ -1,0 +1,14 @@
+import type { Device, SecureStore } from '@/infrastructure/device/device';
+
+function createFakeSecureStore(): SecureStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createFakeDevice(overrides: Partial<Device> = {}): Device {
+  return { secureStore: createFakeSecureStore(), ...overrides };
+}
