@@ -1,0 +1,3 @@
+package motion
+
+func (s *sequence) detectHolds(movements []event) []event { return nil }

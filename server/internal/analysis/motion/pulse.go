@@ -1,0 +1,98 @@
+package motion
+
+import "cmp"
+
+// Levels of a pulse, as fractions of its height above its base.
+const (
+	// restLevel bounds the pulse: the limb has left its position, or is 80% of the way back.
+	restLevel = 0.2
+	// separationLevel is how far the signal must fall before another pulse can start.
+	separationLevel = 0.5
+	// plateauLevel bounds the time that the limb stays out.
+	plateauLevel = 0.85
+)
+
+const (
+	// maxRiseMs bounds the search for the base before a pulse. It allows for a slow beginner's strike.
+	maxRiseMs = 1200
+	// maxFallMs bounds the search for the base after a pulse.
+	maxFallMs = 1500
+)
+
+// pulse is one rise and fall of a signal.
+type pulse struct {
+	startMs, plateauStartMs, peakMs, plateauEndMs, endMs int
+	// height is the rise from the base, and peakValue the signal at peakMs.
+	height, peakValue float64
+	// hasReturned is false when the frames end, or the next pulse starts, before the signal is back at rest.
+	hasReturned bool
+}
+
+// findPulses returns the pulses of read that rise by minHeight or more.
+func findPulses(frames window, read signal, minHeight float64) []pulse {
+	peaks := findPeaks(frames, read, minHeight)
+	var pulses []pulse
+	for index, peak := range peaks {
+		startMs, endMs := frames.startMs(), frames.endMs()
+		if index > 0 {
+			startMs = frames.slice(peaks[index-1].timeMs, peak.timeMs).findMin(read).timeMs
+		}
+		if index+1 < len(peaks) {
+			endMs = frames.slice(peak.timeMs, peaks[index+1].timeMs).findMin(read).timeMs
+		}
+		if p := measurePulse(frames.slice(startMs, endMs), read, peak); p.height >= minHeight {
+			pulses = append(pulses, p)
+		}
+	}
+	return pulses
+}
+
+// findPeaks returns the highest frame of each rise, with hysteresis so that jitter does not split one in two.
+func findPeaks(frames window, read signal, minHeight float64) []*frame {
+	var peaks []*frame
+	var peak *frame
+	base := read(frames[0])
+	for _, f := range frames {
+		value := read(f)
+		switch {
+		case peak == nil && value < base+minHeight:
+			base = min(base, value)
+		case peak == nil || value > read(peak):
+			peak = f
+		case read(peak)-value > max(minHeight/2, min(minHeight*2, (read(peak)-base)*separationLevel)):
+			peaks = append(peaks, peak)
+			peak, base = nil, value
+		}
+	}
+	if peak != nil {
+		peaks = append(peaks, peak)
+	}
+	return peaks
+}
+
+// measurePulse returns the pulse around peak. frames holds no other pulse.
+func measurePulse(frames window, read signal, peak *frame) pulse {
+	p := pulse{peakMs: peak.timeMs, peakValue: read(peak)}
+	isAbove := func(base, level float64) func(*frame) bool {
+		return func(f *frame) bool { return read(f) >= base+level*(p.peakValue-base) }
+	}
+	isAtRest := func(base float64) func(*frame) bool {
+		return func(f *frame) bool { return read(f) <= base+restLevel*(p.peakValue-base) }
+	}
+
+	isOnPlateau := isAbove(frames.slice(frames.startMs(), p.peakMs).min(read), plateauLevel)
+	p.plateauStartMs, p.plateauEndMs = frames.findFirst(isOnPlateau).timeMs, frames.findLast(isOnPlateau).timeMs
+
+	rise := frames.slice(p.plateauStartMs-maxRiseMs, p.plateauStartMs)
+	baseBefore := rise.min(read)
+	p.height = p.peakValue - baseBefore
+
+	// The limb may rest further forward than the lowest point before the pulse, which can be a wind-up or a hanging arm.
+	fall := frames.slice(p.plateauEndMs, p.plateauEndMs+maxFallMs)
+	base := selectMiddle(baseBefore, fall.min(read), baseBefore+separationLevel*p.height)
+	p.startMs = rise.findLast(isAtRest(base)).timeMs
+	end := fall.findFirst(isAtRest(base))
+	p.hasReturned = end != nil
+	p.endMs = cmp.Or(end, fall[len(fall)-1]).timeMs
+	return p
+}

@@ -1,0 +1,71 @@
+package motion
+
+import "gonum.org/v1/gonum/spatial/r2"
+
+// swapCostPerSecond is the travel, in T for each joint, that a repair must save for every second that it overrules
+// the model's labels. Limbs that really cross save almost none, so they are left alone.
+const swapCostPerSecond = 3.0
+
+// swapGroups are the joints whose left and right labels the model exchanges together.
+var swapGroups = [][]joint{{shoulder}, {elbow, wrist}, {hip}, {knee, ankle, heel, toe}}
+
+// repairSwaps undoes the model's short left-right swaps.
+func repairSwaps(frames window) {
+	for _, group := range swapGroups {
+		for index, isSwapped := range findSwappedFrames(frames, group) {
+			if isSwapped {
+				frames[index].swapSides(group)
+			}
+		}
+	}
+}
+
+// findSwappedFrames returns the labelling with the least joint travel, by the Viterbi algorithm over two states.
+func findSwappedFrames(frames window, group []joint) []bool {
+	const kept, swapped = 0, 1
+	var costs [2]float64
+	previousStates := make([][2]int, len(frames))
+	for index := 1; index < len(frames); index++ {
+		previous, current := frames[index-1], frames[index]
+		sameTravel, crossedTravel := measureTravel(previous, current, group)
+		previousCosts := costs
+		for state := range costs {
+			costs[state], previousStates[index][state] = previousCosts[state]+sameTravel, state
+			if changeCost := previousCosts[1-state] + crossedTravel; changeCost < costs[state] {
+				costs[state], previousStates[index][state] = changeCost, 1-state
+			}
+		}
+		costs[swapped] += swapCostPerSecond * float64(len(group)) * float64(current.timeMs-previous.timeMs) / 1000
+	}
+
+	state := kept
+	if costs[swapped] < costs[kept] {
+		state = swapped
+	}
+	isSwapped := make([]bool, len(frames))
+	for index := len(frames) - 1; index >= 0; index-- {
+		isSwapped[index] = state == swapped
+		state = previousStates[index][state]
+	}
+	return isSwapped
+}
+
+// measureTravel returns the distance that the joints move between two frames, in T: with the labels as they are,
+// and with the labels of one frame exchanged.
+func measureTravel(previous, current *frame, group []joint) (sameTravel, crossedTravel float64) {
+	for _, j := range group {
+		for _, side := range bodySides {
+			sameTravel += r2.Norm(r2.Sub(current.point(j, side), previous.point(j, side)))
+			crossedTravel += r2.Norm(r2.Sub(current.point(j, side.opposite()), previous.point(j, side)))
+		}
+	}
+	return sameTravel / current.torsoLength, crossedTravel / current.torsoLength
+}
+
+func (f *frame) swapSides(group []joint) {
+	for _, j := range group {
+		leftIndex, rightIndex := j.landmarkIndex(left), j.landmarkIndex(right)
+		f.points[leftIndex], f.points[rightIndex] = f.points[rightIndex], f.points[leftIndex]
+		f.visibilities[leftIndex], f.visibilities[rightIndex] = f.visibilities[rightIndex], f.visibilities[leftIndex]
+	}
+}
