@@ -13,6 +13,8 @@ CREATE TABLE submissions (
     error_code             text CHECK ((error_code IS NOT NULL) = (status = 'failed')),
     error_detail           text,
     verdict                text CHECK ((verdict IS NOT NULL) = (status = 'done')),
+    -- Retries by the user, and starts of the analysis since the last of them.
+    retry_count            integer          NOT NULL DEFAULT 0,
     analysis_attempt_count integer          NOT NULL DEFAULT 0,
     -- Storage keys, each null while its object does not exist.
     original_key           text,

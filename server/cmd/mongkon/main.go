@@ -13,7 +13,7 @@ import (
 func main() {
 	root := &cobra.Command{Use: "mongkon", Short: "The Mongkon server", SilenceUsage: true}
 	root.CompletionOptions.DisableDefaultCmd = true
-	root.AddCommand(newPublishCommand())
+	root.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newPublishCommand(), newAnalyseCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)

@@ -40,6 +40,12 @@ type SMTP struct {
 	From     string `env:"SMTP_FROM,notEmpty" validate:"email"`
 }
 
+// Listener is the address that an API process binds. An empty Host means every interface.
+type Listener struct {
+	Host string `env:"LISTEN_HOST"`
+	Port string `env:"PORT" envDefault:"8080" validate:"number"`
+}
+
 // API holds the settings of an API process.
 type API struct {
 	// SecretKey is the source of the keys that sign tokens, reset codes and media URLs.

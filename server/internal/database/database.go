@@ -3,9 +3,11 @@ package database
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -65,4 +67,11 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
+}
+
+// IsInvalidText reports whether PostgreSQL refused a parameter that holds a NUL character or invalid UTF-8.
+func IsInvalidText(err error) bool {
+	const characterNotInRepertoire = "22021"
+	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	return isPostgresError && postgresError.Code == characterNotInRepertoire
 }

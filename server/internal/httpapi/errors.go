@@ -1,15 +1,21 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"net/http"
+	"runtime/debug"
 
 	"github.com/gin-gonic/gin"
 
 	"mongkon/server/api"
 	"mongkon/server/internal/apperror"
+	"mongkon/server/internal/database"
 )
+
+// statusClientClosedRequest keeps a request that its client abandoned out of the 5xx logs.
+const statusClientClosedRequest = 499
 
 var errorResponses = []struct {
 	err    error
@@ -34,6 +40,13 @@ var errorResponses = []struct {
 
 // abortWithError ends the request with the response for err. The cause of a 5xx goes to the log, not to the client.
 func abortWithError(c *gin.Context, err error) {
+	if errors.Is(err, context.Canceled) {
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
+	if database.IsInvalidText(err) {
+		err = fmt.Errorf("%w: text contains a NUL character or invalid UTF-8", apperror.ErrInvalidInput)
+	}
 	status, body := http.StatusInternalServerError, api.Error{Code: api.ErrorCodeInternal, Message: err.Error()}
 	for _, response := range errorResponses {
 		if errors.Is(err, response.err) {
@@ -50,4 +63,8 @@ func abortWithError(c *gin.Context, err error) {
 
 func abortWithInvalidInput(c *gin.Context, err error) {
 	abortWithError(c, fmt.Errorf("%w: %w", apperror.ErrInvalidInput, err))
+}
+
+func abortWithPanic(c *gin.Context, recovered any) {
+	abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }
