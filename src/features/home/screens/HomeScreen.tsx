@@ -1,0 +1,5 @@
+import { TabScreenLayout } from '@/navigation/TabScreenLayout';
+
+export function HomeScreen() {
+  return <TabScreenLayout title="Home" />;
+}
