@@ -1,0 +1,42 @@
+import type { SubmissionSummary } from './submissionSummary';
+
+export type SubmissionAction = 'discard' | 'cancel' | 'retry' | 'filmAgain' | 'pickAnother' | 'remove';
+
+export const ACTION_LABELS: Record<SubmissionAction, string> = {
+  discard: 'Discard',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  filmAgain: 'Film again',
+  pickAnother: 'Pick another',
+  remove: 'Remove',
+};
+
+function selectFailureAction({ errorCode }: SubmissionSummary, isClipOnPhone: boolean): SubmissionAction {
+  switch (errorCode) {
+    case 'no_pose':
+    case 'technique_not_detected':
+      return 'filmAgain';
+    case 'upload_failed':
+      return isClipOnPhone ? 'retry' : 'filmAgain';
+    case 'analysis_failed':
+      return 'retry';
+    default:
+      return 'pickAnother';
+  }
+}
+
+/** What the user can do about a submission without a verdict. Null while the server works on it. */
+export function selectAction(submission: SubmissionSummary, isClipOnPhone: boolean): SubmissionAction | null {
+  switch (submission.status) {
+    case 'draft':
+      return 'discard';
+    case 'uploading':
+      return 'cancel';
+    case 'failed':
+      return selectFailureAction(submission, isClipOnPhone);
+    case 'cancelled':
+      return 'remove';
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,13 @@
+export { PendingSubmissions } from './components/PendingSubmissions';
+export { SubmissionRow } from './components/SubmissionRow';
+export { SubmissionThumbnail } from './components/SubmissionThumbnail';
+export { VERDICT_LABELS, VerdictBadge } from './components/VerdictBadge';
+export { describeFailure } from './domain/describeFailure';
+export { formatDateTime } from './domain/formatDate';
+export { useDeleteSubmission } from './queries/useDeleteSubmission';
+export { useSubmission } from './queries/useSubmission';
+export { useSubmissionList } from './queries/useSubmissionList';
+export { useSubmissionSync } from './queries/useSubmissionSync';
+export { useDraftCount } from './queue/uploadStore';
+export { useDiscardDrafts } from './queue/useDiscardDrafts';
+export { useSaveDraft } from './queue/useSaveDraft';
