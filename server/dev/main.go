@@ -11,7 +11,6 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
-	"strings"
 	"syscall"
 
 	"github.com/rs/cors"
@@ -33,7 +32,7 @@ func main() {
 	err := runServer(ctx, *shouldReset)
 	stop()
 	if err != nil {
-		fmt.Fprintln(os.Stderr, strings.Join(strings.Fields(err.Error()), " "))
+		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }

@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"mongkon/server/internal/analysis/motion"
 	"mongkon/server/internal/analysis/scoring"
@@ -84,6 +85,14 @@ type AnalysisResult struct {
 	Growth       profile.Growth `gorm:"serializer:json"`
 	XPAwarded    int
 	ModelVersion string
+}
+
+// AfterFind is a GORM hook. It drops the empty Result that GORM allocates for a join without a match.
+func (s *Submission) AfterFind(*gorm.DB) error {
+	if s.Status != StatusDone {
+		s.Result = nil
+	}
+	return nil
 }
 
 // IsUploaded reports whether every byte of the clip arrived.
