@@ -1,6 +1,8 @@
 export { LessonPoster } from './components/LessonPoster';
 export { LessonRow } from './components/LessonRow';
-export { formatPassedCount, selectLessonsById } from './domain/lessonLists';
+export { UnlockProgress } from './components/UnlockProgress';
+export { findNextUnlock, formatPassedCount, selectLessonsById } from './domain/lessonLists';
 export { useLesson, useLessons, useRecommendedLesson } from './queries/useLessons';
 export { useStartTraining } from './queries/useStartTraining';
+export { LessonScreen } from './screens/LessonScreen';
 export { LessonsScreen } from './screens/LessonsScreen';

@@ -1,6 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { Chip } from '@/shared/ui/Chip';
+import { ChipScroller } from '@/shared/ui/ChipScroller';
 import { spacing } from '@/theme';
 
 import { DIFFICULTIES } from '../domain/difficulties';
@@ -13,14 +12,7 @@ interface DifficultyFilterProps {
 
 export function DifficultyFilter({ selectedDifficulty, onSelect }: DifficultyFilterProps) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Difficulty"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller label="Difficulty" inset={spacing.pageInset}>
       <Chip label="Any difficulty" isSelected={selectedDifficulty === null} onPress={() => onSelect(null)} />
       {DIFFICULTIES.map((difficulty) => (
         <Chip
@@ -31,11 +23,6 @@ export function DifficultyFilter({ selectedDifficulty, onSelect }: DifficultyFil
           onPress={() => onSelect(difficulty)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.pageInset, marginTop: -4, marginBottom: -10 },
-  chips: { gap: 5, paddingHorizontal: spacing.pageInset },
-});

@@ -22,3 +22,10 @@ export function selectLessonsById(lessons: Lesson[], lessonIds: string[]): Lesso
 export function formatPassedCount(lessons: Lesson[]): string {
   return `${lessons.filter((lesson) => lesson.status === 'passed').length} of ${lessons.length} passed`;
 }
+
+/** Returns the locked lesson that needs the least XP. */
+export function findNextUnlock(lessons: Lesson[]): Lesson | undefined {
+  return lessons
+    .filter((lesson) => lesson.status === 'locked')
+    .sort((first, second) => first.requiredXp - second.requiredXp)[0];
+}

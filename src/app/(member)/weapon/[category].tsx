@@ -1,0 +1,1 @@
+export { WeaponScreen as default } from '@/features/profile';

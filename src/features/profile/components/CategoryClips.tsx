@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, View } from 'react-native';
+
+import { SubmissionThumbnail } from '@/features/submissions';
+import type { CategoryClip } from '@/infrastructure/http/api.gen';
+import { Badge } from '@/shared/ui/Badge';
+import { Card } from '@/shared/ui/Card';
+import { Divider } from '@/shared/ui/Divider';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { spacing } from '@/theme';
+
+import { formatShortDate } from '../domain/formatShortDate';
+
+/** The best and the latest clip side by side, above the comment on the latest. */
+export function CategoryClips({
+  bestClip,
+  latestClip,
+}: {
+  bestClip: CategoryClip;
+  latestClip: CategoryClip;
+}) {
+  const isLatestBest = bestClip.submissionId === latestClip.submissionId;
+  return (
+    <Card>
+      <View style={styles.tiles}>
+        {!isLatestBest && <ClipTile label="Best" clip={bestClip} />}
+        <ClipTile label={isLatestBest ? 'Latest and best' : 'Latest'} clip={latestClip} />
+      </View>
+      <Divider />
+      <View accessible style={styles.comment}>
+        <Text variant="overline" color="primaryText">
+          Latest comment
+        </Text>
+        <Text>{latestClip.comment}</Text>
+      </View>
+    </Card>
+  );
+}
+
+function ClipTile({ label, clip }: { label: string; clip: CategoryClip }) {
+  const { submissionId, thumbnailUrl, lessonTitle, score, createdAt } = clip;
+  return (
+    <Touchable
+      aria-label={`${label} clip: ${lessonTitle}, score ${score}, ${formatShortDate(createdAt)}`}
+      onPress={() => router.navigate(`/submission/${submissionId}`)}
+      style={styles.tile}
+    >
+      <SubmissionThumbnail submissionId={submissionId} thumbnailUrl={thumbnailUrl} style={styles.thumbnail} />
+      <Badge label={label} tone="onVideo" icon={Play} style={styles.label} />
+      <View style={styles.caption}>
+        <View style={styles.captionText}>
+          <Text variant="smallStrong">{lessonTitle}</Text>
+          <Text variant="small" color="textSecondary">
+            {formatShortDate(createdAt)}
+          </Text>
+        </View>
+        <Text variant="score">{score}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: spacing.cardGap },
+  tile: { flex: 1, gap: 8 },
+  thumbnail: { width: '100%', height: 160 },
+  label: { position: 'absolute', top: 6, left: 6 },
+  caption: { flexDirection: 'row', gap: 6 },
+  captionText: { flex: 1 },
+  comment: { gap: 2 },
+});

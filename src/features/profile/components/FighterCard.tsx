@@ -1,0 +1,108 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { useCurrentFighterStyle } from '@/features/fighter-style';
+import type { UserProfile } from '@/infrastructure/http/api.gen';
+import { formatNumber } from '@/shared/domain/formatNumber';
+import { calculateLevelFraction } from '@/shared/domain/levelProgress';
+import { Armband } from '@/shared/ui/Armband';
+import { Icon } from '@/shared/ui/Icon';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
+import { StatisticRow } from '@/shared/ui/StatisticRow';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '@/theme';
+
+import { RankBackdrop } from './RankBackdrop';
+import { useRankAccentColor } from './useRankAccentColor';
+
+/** A longer name is set in smaller type. */
+const MAX_LARGE_NAME_LENGTH = 12;
+
+export function FighterCard({ profile }: { profile: UserProfile }) {
+  const styles = useStyles();
+  const fighterStyle = useCurrentFighterStyle();
+  const { displayName, rank, level, totalXp, nextLevelXp } = profile;
+  const accentColor = useRankAccentColor(rank);
+
+  return (
+    <RankBackdrop
+      rank={rank}
+      center={{ left: '77%', top: 104 }}
+      style={[styles.card, { borderColor: accentColor }]}
+    >
+      <View style={styles.portrait}>
+        <Image
+          aria-hidden
+          source={fighterStyle?.imageUrl}
+          contentFit="contain"
+          transition={150}
+          style={styles.figure}
+        />
+        <Touchable
+          accessibilityHint="Shows every rank"
+          onPress={() => router.navigate('/ranks')}
+          style={styles.rank}
+        >
+          <Armband color={rank.color} size={40} />
+          <Text variant="smallStrong" color="onDark" maxFontSizeMultiplier={1.3} style={styles.rankName}>
+            {rank.name}
+          </Text>
+          <Icon icon={ChevronRight} color="onDarkSecondary" size={16} />
+        </Touchable>
+        <View style={styles.identity}>
+          <Text
+            role="heading"
+            variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'headline' : 'display'}
+            color="onDark"
+          >
+            {displayName}
+          </Text>
+          <Text variant="small" color="onDarkSecondary">
+            {fighterStyle && `${fighterStyle.name} · ${fighterStyle.nickname}`}
+          </Text>
+        </View>
+        <View style={styles.levelProgress}>
+          <ProgressBar fraction={calculateLevelFraction(profile)} trackColor="onDarkTrack" />
+          <Text variant="small" color="onDarkSecondary">
+            {formatNumber(nextLevelXp - totalXp)} XP to level {level + 1}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.statistics}>
+        <StatisticRow
+          isOnDark
+          statistics={[
+            { label: 'Level', value: String(level) },
+            { label: 'Total XP', value: formatNumber(totalXp) },
+            { label: 'Passed', value: `${profile.passedLessonCount} / ${profile.lessonCount}` },
+          ]}
+        />
+      </View>
+    </RankBackdrop>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderRadius: radii.card, borderWidth: 2, boxShadow: shadows.floating },
+  portrait: { minHeight: 208, justifyContent: 'space-between', gap: 12, padding: spacing.cardPadding },
+  figure: { position: 'absolute', top: 10, bottom: 6, right: 4, width: '45%' },
+  rank: {
+    maxWidth: '62%',
+    minHeight: sizes.touchTarget,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  rankName: { flexShrink: 1, marginLeft: 8 },
+  identity: { width: '56%', gap: 2 },
+  levelProgress: { width: '54%', gap: 6 },
+  statistics: {
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.onDarkFill,
+    backgroundColor: colors.scrim,
+  },
+}));

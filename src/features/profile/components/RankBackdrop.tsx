@@ -1,0 +1,69 @@
+import { useId } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+
+import type { Rank } from '@/infrastructure/http/api.gen';
+import { useColors } from '@/theme';
+
+import { useRankAccentColor } from './useRankAccentColor';
+
+const LIGHT_RADIUS = 280;
+const RAYS_PER_LEVEL = 4;
+
+function buildRayPath(rayCount: number): string {
+  function formatEdgePoint(rayOffset: number): string {
+    const angle = (2 * Math.PI * rayOffset) / rayCount;
+    return `${Math.round(LIGHT_RADIUS * Math.sin(angle))} ${Math.round(LIGHT_RADIUS * Math.cos(angle))}`;
+  }
+  return Array.from(
+    { length: rayCount },
+    (_, index) => `M0 0L${formatEdgePoint(index - 0.2)}L${formatEdgePoint(index + 0.2)}Z`,
+  ).join('');
+}
+
+interface RankBackdropProps extends ViewProps {
+  rank: Rank;
+  /** The centre of the light. */
+  center: { left: `${number}%`; top: number };
+}
+
+/** A dark surface lit in the rank's colour. Each rank adds rays to the light. */
+export function RankBackdrop({ rank, center, style, children }: RankBackdropProps) {
+  const colors = useColors();
+  const accentColor = useRankAccentColor(rank);
+  const glowId = useId();
+  const rayId = useId();
+  return (
+    <View style={[styles.surface, { backgroundColor: colors.videoBackdrop }, style]}>
+      <View aria-hidden style={[styles.light, center]}>
+        <Svg
+          width={2 * LIGHT_RADIUS}
+          height={2 * LIGHT_RADIUS}
+          viewBox={`${-LIGHT_RADIUS} ${-LIGHT_RADIUS} ${2 * LIGHT_RADIUS} ${2 * LIGHT_RADIUS}`}
+        >
+          <Defs>
+            <RadialGradient id={glowId}>
+              <Stop offset={0} stopColor={accentColor} stopOpacity={0.55} />
+              <Stop offset={0.4} stopColor={accentColor} stopOpacity={0.18} />
+              <Stop offset={1} stopColor={accentColor} stopOpacity={0} />
+            </RadialGradient>
+            <RadialGradient id={rayId}>
+              <Stop offset={0} stopColor={accentColor} stopOpacity={0.4} />
+              <Stop offset={0.75} stopColor={accentColor} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Circle r={LIGHT_RADIUS} fill={`url(#${glowId})`} />
+          {rank.minLevel > 1 && (
+            <Path d={buildRayPath((rank.minLevel - 1) * RAYS_PER_LEVEL)} fill={`url(#${rayId})`} />
+          )}
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { overflow: 'hidden' },
+  light: { position: 'absolute', marginLeft: -LIGHT_RADIUS, marginTop: -LIGHT_RADIUS, pointerEvents: 'none' },
+});

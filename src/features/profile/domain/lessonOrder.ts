@@ -1,0 +1,18 @@
+import type { Lesson, LessonStatus } from '@/infrastructure/http/api.gen';
+
+const STATUS_ORDER: LessonStatus[] = ['available', 'passed', 'locked'];
+
+/** Returns unpassed lessons first, then passed ones by lowest best score, then locked ones in unlock order. */
+export function sortByTrainingPriority(lessons: Lesson[]): Lesson[] {
+  return [...lessons].sort(
+    (first, second) =>
+      STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
+      first.progress.bestScore - second.progress.bestScore ||
+      first.requiredXp - second.requiredXp,
+  );
+}
+
+/** Returns undefined when every lesson is locked. */
+export function selectLessonToTrain(lessons: Lesson[]): Lesson | undefined {
+  return sortByTrainingPriority(lessons).find((lesson) => lesson.status !== 'locked');
+}
