@@ -45,12 +45,12 @@ func buildAnchors() []r2.Vec {
 	return centres
 }
 
-// detection is a face, and the region where the detector expects its body. Lengths are in pixels of the frame.
+// detection is a face, and the region where the detector expects its body.
 type detection struct {
 	score      float64
 	faceCentre r2.Vec
 	faceWidth  float64
-	body       region
+	bodyArea   region
 }
 
 // detectPeople returns one detection for each person in the given region of frame, the most certain first.
@@ -74,7 +74,7 @@ func (e *Estimator) detectPeople(frame video.Frame, area region) ([]detection, e
 			score:      score,
 			faceCentre: readPoint(faceCentreOffset),
 			faceWidth:  float64(offsets[faceWidthOffset]) / detectorInputSize * area.calculateSide(),
-			body:       newBodyRegion(readPoint(hipCentreOffset), readPoint(scalePointOffset)),
+			bodyArea:   newBodyRegion(readPoint(hipCentreOffset), readPoint(scalePointOffset)),
 		})
 	}
 	return suppressDuplicates(detections), nil
@@ -86,7 +86,7 @@ func suppressDuplicates(detections []detection) []detection {
 	var distinct []detection
 	for _, candidate := range detections {
 		isDuplicate := slices.ContainsFunc(distinct, func(other detection) bool {
-			return r2.Norm(r2.Sub(candidate.faceCentre, other.faceCentre)) < other.faceWidth/2
+			return measureDistance(candidate.faceCentre, other.faceCentre) < other.faceWidth/2
 		})
 		if !isDuplicate {
 			distinct = append(distinct, candidate)

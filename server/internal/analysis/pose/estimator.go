@@ -1,4 +1,6 @@
 // Package pose turns the frames of a clip into pose tracks, with BlazePose on ONNX Runtime.
+//
+// Inside the package, points and lengths are in frame heights, from the frame's top left corner.
 package pose
 
 import (
@@ -7,12 +9,17 @@ import (
 	"fmt"
 	"path/filepath"
 
+	"golang.org/x/sync/errgroup"
+
 	"mongkon/server/internal/analysis/posetrack"
 	"mongkon/server/internal/analysis/video"
 )
 
 // ModelVersion names the models and the revision of the tracking around them.
 const ModelVersion = "blazepose-full-0.5.1675469404+1"
+
+// frameQueueLength lets the decoder run ahead while the tracker is busy.
+const frameQueueLength = 9
 
 // Estimator holds the loaded models. It is safe for concurrent use.
 type Estimator struct {
@@ -41,24 +48,46 @@ func (e *Estimator) Close() error {
 	return errors.Join(e.detector.session.Destroy(), e.landmarker.session.Destroy())
 }
 
-// TrackPeople returns the tracks of the people in the clip, the most prominent first.
+// TrackPeople returns one track for each person in the foreground of the clip, the most prominent first.
+// A clip without a person gives one track without frames.
 func (e *Estimator) TrackPeople(ctx context.Context, clipPath string, info video.Info) ([]posetrack.Track, error) {
-	track := posetrack.Track{Width: info.Width, Height: info.Height, Frames: []posetrack.Frame{}}
-	var previous estimate
-	err := video.DecodeFrames(ctx, clipPath, info, func(frame video.Frame) (err error) {
-		area := previous.body
-		if !previous.hasPerson() {
-			detections, err := e.detectPeople(frame, newFrameRegion(frame))
-			if err != nil || len(detections) == 0 {
-				return err
+	tracklets, err := e.findTracklets(ctx, clipPath, info)
+	if err != nil {
+		return nil, err
+	}
+	people := selectForeground(linkTracklets(tracklets))
+	if len(people) == 0 {
+		people = []*tracklet{{}}
+	}
+	tracks := make([]posetrack.Track, len(people))
+	for index, person := range people {
+		tracks[index] = person.buildTrack(info.Width, info.Height)
+	}
+	return tracks, nil
+}
+
+// findTracklets runs the decoder and the tracker concurrently.
+func (e *Estimator) findTracklets(ctx context.Context, clipPath string, info video.Info) ([]*tracklet, error) {
+	group, ctx := errgroup.WithContext(ctx)
+	frames := make(chan video.Frame, frameQueueLength)
+	group.Go(func() error {
+		defer close(frames)
+		return video.DecodeFrames(ctx, clipPath, info, func(frame video.Frame) error {
+			select {
+			case frames <- frame:
+				return nil
+			case <-ctx.Done():
+				return ctx.Err()
 			}
-			area = detections[0].body
-		}
-		previous, err = e.estimateLandmarks(frame, area)
-		if previous.hasPerson() {
-			track.Frames = append(track.Frames, previous.Frame)
-		}
+		})
+	})
+	var tracklets []*tracklet
+	group.Go(func() (err error) {
+		tracklets, err = trackFrames(e, frames)
 		return err
 	})
-	return []posetrack.Track{track}, err
+	if err := group.Wait(); err != nil {
+		return nil, err
+	}
+	return tracklets, nil
 }

@@ -24,75 +24,47 @@ const (
 	hipCentreIndex  = 33
 	scalePointIndex = 34
 
-	heatmapSize          = 64
-	heatmapWindowRadius  = 3
-	minHeatmapConfidence = 0.5
-
 	minPersonProbability = 0.5
+	// fullVisibilityConfidence is the heatmap confidence below which it caps a landmark's visibility. The model's own
+	// visibility stays high for a limb that it has lost, for example against a window.
+	fullVisibilityConfidence = 0.7
 )
 
-// estimate is the landmark model's answer for one region of one frame.
-type estimate struct {
-	posetrack.Frame
-	personProbability float64
-	// body is the region that fits the landmarks.
-	body region
+// mirroredLandmarkIndexes gives, for each landmark, the same landmark on the other side of the body.
+var mirroredLandmarkIndexes = [posetrack.LandmarkCount]int{
+	0, 4, 5, 6, 1, 2, 3, 8, 7, 10, 9, 12, 11, 14, 13, 16, 15, 18, 17, 20, 19, 22, 21, 24, 23, 26, 25, 28, 27, 30, 29, 32, 31,
 }
 
-func (e estimate) hasPerson() bool {
-	return e.personProbability >= minPersonProbability
-}
-
-func (e *Estimator) estimateLandmarks(frame video.Frame, area region) (estimate, error) {
+// estimateBody runs the landmark model on the given region of frame. isFound is false when it holds no person.
+func (e *Estimator) estimateBody(frame video.Frame, area region) (estimate body, isFound bool, err error) {
 	outputs, err := e.landmarker.runInference(frame, area)
 	if err != nil {
-		return estimate{}, err
+		return body{}, false, err
 	}
-	values, heatmaps := outputs[0], outputs[2]
-	readPoint := func(index int) r2.Vec {
-		x, y := values[index*valuesPerLandmark], values[index*valuesPerLandmark+1]
-		heatmap := heatmaps[index*heatmapSize*heatmapSize:]
-		return area.projectPoint(refinePoint(float64(x)/landmarkInputSize, float64(y)/landmarkInputSize, heatmap))
+	values, personProbability, heatmaps := outputs[0], outputs[1][0], outputs[2]
+	if personProbability < minPersonProbability {
+		return body{}, false, nil
+	}
+	readPoint := func(index int) (point r2.Vec, confidence float64) {
+		regressed := r2.Vec{X: float64(values[index*valuesPerLandmark]), Y: float64(values[index*valuesPerLandmark+1])}
+		logits := heatmap(heatmaps[index*heatmapSize*heatmapSize:])
+		point, confidence = logits.refinePoint(r2.Scale(1.0/landmarkInputSize, regressed))
+		return area.projectPoint(point.X, point.Y), confidence
 	}
 
-	result := estimate{
-		Frame:             posetrack.Frame{TimeMs: frame.TimeMs},
-		personProbability: float64(outputs[1][0]),
-		body:              newBodyRegion(readPoint(hipCentreIndex), readPoint(scalePointIndex)),
-	}
-	for index := range result.Landmarks {
-		point := readPoint(index)
-		result.Landmarks[index] = posetrack.Landmark{
-			X:          point.X / float64(frame.Width),
-			Y:          point.Y / float64(frame.Height),
-			Visibility: applySigmoid(values[index*valuesPerLandmark+visibilityOffset]),
+	hipCentre, _ := readPoint(hipCentreIndex)
+	scalePoint, _ := readPoint(scalePointIndex)
+	estimate = body{timeMs: frame.TimeMs, area: newBodyRegion(hipCentre, scalePoint)}
+	for index := range posetrack.LandmarkCount {
+		outputIndex := index
+		if area.isMirrored {
+			outputIndex = mirroredLandmarkIndexes[index]
 		}
+		point, confidence := readPoint(outputIndex)
+		visibility := applySigmoid(values[outputIndex*valuesPerLandmark+visibilityOffset])
+		estimate.points[index] = point
+		estimate.visibilities[index] = min(visibility, confidence/fullVisibilityConfidence)
+		estimate.confidence += confidence / posetrack.LandmarkCount
 	}
-	return result, nil
-}
-
-// refinePoint moves (x, y), in fractions of the region, to the centroid of the heatmap window around it.
-// It leaves the point where it is when no cell of the window reaches minHeatmapConfidence.
-func refinePoint(x, y float64, heatmap []float32) (refinedX, refinedY float64) {
-	if x < 0 || x >= 1 || y < 0 || y >= 1 {
-		return x, y
-	}
-	centreColumn, centreRow := int(x*heatmapSize), int(y*heatmapSize)
-	firstColumn, lastColumn := max(0, centreColumn-heatmapWindowRadius), min(heatmapSize-1, centreColumn+heatmapWindowRadius)
-	firstRow, lastRow := max(0, centreRow-heatmapWindowRadius), min(heatmapSize-1, centreRow+heatmapWindowRadius)
-
-	var columnSum, rowSum, weightSum, maxWeight float64
-	for row := firstRow; row <= lastRow; row++ {
-		for column := firstColumn; column <= lastColumn; column++ {
-			weight := applySigmoid(heatmap[row*heatmapSize+column])
-			columnSum += weight * float64(column)
-			rowSum += weight * float64(row)
-			weightSum += weight
-			maxWeight = max(maxWeight, weight)
-		}
-	}
-	if maxWeight < minHeatmapConfidence {
-		return x, y
-	}
-	return columnSum / weightSum / heatmapSize, rowSum / weightSum / heatmapSize
+	return estimate, true, nil
 }

@@ -11,7 +11,7 @@ import (
 // regionScale is a region's side in body radii: the circle around the body, with the 25% margin of the training data.
 const regionScale = 2.5
 
-// region is the square of a frame that a model sees, in pixels.
+// region is the square of a frame that a model sees.
 type region struct {
 	centre r2.Vec
 	// down runs from the square's top edge to its bottom edge.
@@ -25,17 +25,24 @@ func newBodyRegion(hipCentre, scalePoint r2.Vec) region {
 	return region{centre: hipCentre, down: r2.Scale(regionScale, r2.Sub(hipCentre, scalePoint))}
 }
 
-// newFrameRegion returns the smallest upright region that holds the whole frame.
-func newFrameRegion(frame video.Frame) region {
-	width, height := float64(frame.Width), float64(frame.Height)
-	return region{centre: r2.Vec{X: width / 2, Y: height / 2}, down: r2.Vec{Y: max(width, height)}}
+// newSearchRegion returns a square of the frame's height. The detector misses a whole body in a letterboxed landscape
+// frame, so successive values of searchIndex cover the centre, the left and the right, each also mirrored.
+func newSearchRegion(frame video.Frame, searchIndex int) region {
+	frameWidth := float64(frame.Width) / float64(frame.Height)
+	margin := max(0, frameWidth-1) / 2
+	offsets := []float64{0, -margin, margin}
+	return region{
+		centre:     r2.Vec{X: frameWidth/2 + offsets[searchIndex%len(offsets)], Y: 0.5},
+		down:       r2.Vec{Y: 1},
+		isMirrored: searchIndex%2 == 1,
+	}
 }
 
 func (area region) calculateSide() float64 {
 	return r2.Norm(area.down)
 }
 
-// projectPoint converts fractions of the region, from its top left corner, to pixels of the frame.
+// projectPoint converts fractions of the region, from its top left corner, to a point of the frame.
 func (area region) projectPoint(x, y float64) r2.Vec {
 	if area.isMirrored {
 		x = 1 - x
@@ -49,14 +56,15 @@ func (area region) projectPoint(x, y float64) r2.Vec {
 func cropRegion(frame video.Frame, area region, size int, blackValue float32) []float32 {
 	planes := make([]float32, 3*size*size)
 	cellSize := 1 / float64(size)
-	columnStep := r2.Sub(area.projectPoint(cellSize, 0), area.projectPoint(0, 0))
+	projectToPixels := func(x, y float64) r2.Vec { return r2.Scale(float64(frame.Height), area.projectPoint(x, y)) }
+	columnStep := r2.Sub(projectToPixels(cellSize, 0), projectToPixels(0, 0))
 	maxX, maxY := float64(frame.Width-1), float64(frame.Height-1)
 	valueScale := (1 - blackValue) / 255
 	rowStride := 3 * frame.Width
 
 	for row := range size {
 		// Pixel centres lie at half-integer coordinates.
-		rowStart := r2.Sub(area.projectPoint(cellSize/2, (float64(row)+0.5)*cellSize), r2.Vec{X: 0.5, Y: 0.5})
+		rowStart := r2.Sub(projectToPixels(cellSize/2, (float64(row)+0.5)*cellSize), r2.Vec{X: 0.5, Y: 0.5})
 		for column := range size {
 			index := row*size + column
 			x, y := rowStart.X+float64(column)*columnStep.X, rowStart.Y+float64(column)*columnStep.Y
@@ -76,6 +84,10 @@ func cropRegion(frame video.Frame, area region, size int, blackValue float32) []
 		}
 	}
 	return planes
+}
+
+func measureDistance(a, b r2.Vec) float64 {
+	return r2.Norm(r2.Sub(a, b))
 }
 
 func applySigmoid(logit float32) float64 {
