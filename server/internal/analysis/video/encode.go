@@ -6,33 +6,42 @@ import (
 	"slices"
 )
 
-// sizeLimit bounds a picture of either orientation.
-type sizeLimit struct {
-	shortSide, longSide float64
+// outputFormat describes an upright SDR copy of a clip. The size limits apply to either orientation.
+type outputFormat struct {
+	maxShortSide, maxLongSide float64
+	colourFilter              string
+	encoderArguments          []string
 }
 
-var (
-	playbackSizeLimit  = sizeLimit{shortSide: 720, longSide: 1280}
-	thumbnailSizeLimit = sizeLimit{shortSide: 360, longSide: 640}
-)
+var playbackFormat = outputFormat{
+	maxShortSide: 720,
+	maxLongSide:  1280,
+	colourFilter: "scale=out_color_matrix=bt709:out_range=limited,format=yuv420p," +
+		"setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709:range=limited",
+	encoderArguments: []string{
+		"-c:v", "libx264", "-preset", "veryfast", "-crf", "24",
+		"-g", "10", "-bf", "0", // a player reaches any frame by decoding at most 10
+		"-movflags", "+faststart", "-f", "mp4",
+	},
+}
 
-// keyframeInterval lets a player seek to any frame by decoding at most this many.
-const keyframeInterval = "10"
+var thumbnailFormat = outputFormat{
+	maxShortSide:     360,
+	maxLongSide:      640,
+	colourFilter:     "scale=out_color_matrix=bt601:out_range=full,format=yuvj420p",
+	encoderArguments: []string{"-frames:v", "1", "-q:v", "4", "-f", "mjpeg"},
+}
 
-// toneMapFilter converts HLG or PQ to BT.709 RGB, with HDR reference white (203 cd/m², ITU-R BT.2408) as SDR white.
-const toneMapFilter = "zscale=transfer=linear:npl=203,format=gbrpf32le,zscale=primaries=bt709," +
+// toneMapFilter converts HLG or PQ to BT.709 RGB, with HDR reference white (203 cd/m²) as SDR white.
+// It sets the BT.2020 tags first, because zscale refuses a clip that lacks them.
+const toneMapFilter = "setparams=colorspace=bt2020nc:color_primaries=bt2020," +
+	"zscale=transfer=linear:npl=203,format=gbrpf32le,zscale=primaries=bt709," +
 	"tonemap=mobius:desat=0,zscale=transfer=bt709,format=gbrp"
 
 // EncodePlaybackCopy writes an upright SDR H.264 MP4 of at most 720p, without audio or metadata, to outputPath.
 // Its frames and timestamps are those that DecodeFrames gives for inputPath.
 func EncodePlaybackCopy(ctx context.Context, inputPath, outputPath string) error {
-	err := transcodeClip(ctx, inputPath, outputPath, playbackSizeLimit,
-		"null",
-		"scale=out_color_matrix=bt709:out_range=limited,format=yuv420p",
-		"-c:v", "libx264", "-preset", "veryfast", "-crf", "24", "-g", keyframeInterval, "-bf", "0",
-		"-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709", "-color_range", "tv",
-		"-movflags", "+faststart", "-f", "mp4")
-	if err != nil {
+	if err := transcodeClip(ctx, inputPath, outputPath, playbackFormat, 0); err != nil {
 		return fmt.Errorf("encode playback copy: %w", err)
 	}
 	return nil
@@ -40,38 +49,35 @@ func EncodePlaybackCopy(ctx context.Context, inputPath, outputPath string) error
 
 // ExtractThumbnail writes the first frame at or after timeMs to outputPath as an upright SDR JPEG of at most 360p.
 func ExtractThumbnail(ctx context.Context, inputPath, outputPath string, timeMs int) error {
-	err := transcodeClip(ctx, inputPath, outputPath, thumbnailSizeLimit,
-		fmt.Sprintf("select='gte(round(1000*t),%d)'", timeMs),
-		"scale=out_color_matrix=bt601:out_range=full,format=yuvj420p",
-		"-frames:v", "1", "-q:v", "4", "-f", "mjpeg")
-	if err != nil {
+	if err := transcodeClip(ctx, inputPath, outputPath, thumbnailFormat, timeMs); err != nil {
 		return fmt.Errorf("extract thumbnail: timeMs=%d: %w", timeMs, err)
 	}
 	return nil
 }
 
-func transcodeClip(
-	ctx context.Context, inputPath, outputPath string, limit sizeLimit, timeFilter, formatFilter string, encoderArguments ...string,
-) error {
+func transcodeClip(ctx context.Context, inputPath, outputPath string, format outputFormat, startMs int) error {
 	info, err := ProbeClip(ctx, inputPath)
 	if err != nil {
 		return err
 	}
+	width, height := float64(info.Width), float64(info.Height)
+	scale := min(1, format.maxShortSide/min(width, height), format.maxLongSide/max(width, height))
+	filters := []string{
+		fmt.Sprintf("select='gte(round(1000*t),%d)'", startMs),
+		fmt.Sprintf("scale=%d:%d,setsar=1", roundToEven(scale*width), roundToEven(scale*height)),
+	}
+	if info.IsHDR {
+		filters = append(filters, toneMapFilter)
+	}
+	filters = append(filters, format.colourFilter, "sidedata=delete")
+
 	_, err = runCommand(ctx, ffmpegTimeout, "ffmpeg", slices.Concat(
-		buildFilterArguments(inputPath, timeFilter, buildDisplayFilter(info, limit), formatFilter, "sidedata=delete"),
-		encoderArguments,
-		[]string{"-threads", codecThreadCount, "-map_metadata", "-1", "-map_chapters", "-1", "-bitexact", "-y", "file:" + outputPath},
+		buildFilterArguments(inputPath, filters...),
+		format.encoderArguments,
+		[]string{
+			"-threads", codecThreadCount, "-map_metadata", "-1", "-map_chapters", "-1", "-bitexact",
+			"-abort_on", "empty_output", "-y", "file:" + outputPath,
+		},
 	))
 	return err
-}
-
-// buildDisplayFilter returns the filters that shrink a frame to limit and tone-map it when it is HDR.
-func buildDisplayFilter(info Info, limit sizeLimit) string {
-	width, height := float64(info.Width), float64(info.Height)
-	scale := min(1, limit.shortSide/min(width, height), limit.longSide/max(width, height))
-	filter := fmt.Sprintf("scale=%d:%d,setsar=1", roundToEven(scale*width), roundToEven(scale*height))
-	if info.IsHDR {
-		filter += "," + toneMapFilter
-	}
-	return filter
 }
