@@ -73,22 +73,33 @@ func (a *Analyser) TrackPeople(ctx context.Context, clipPath string, info *video
 	return a.estimator.TrackPeople(ctx, clipPath, *info)
 }
 
-// ScoreTracks returns the outcome of the trainee: the first of tracks that shows the rubric's technique.
-// When none does, it returns the rejection of the first track.
+// ScoreTracks returns the outcome of the trainee: the person whose repetitions of the rubric's technique have the
+// highest total score. When nobody gets a verdict, it returns the rejection of the first track.
 func ScoreTracks(tracks []posetrack.Track, rubric scoring.Rubric, previousScores map[string]int) (Outcome, error) {
-	var firstRejected Outcome
+	var trainee Outcome
 	for index, track := range tracks {
+		outcome := Outcome{Track: track, ModelVersion: pose.ModelVersion}
 		result, err := scoring.ScoreTrack(track, rubric, previousScores)
 		if err == nil {
-			return Outcome{Result: &result, Track: track, ModelVersion: pose.ModelVersion}, nil
-		}
-		rejection, isRejection := errors.AsType[*motion.Rejection](err)
-		if !isRejection {
+			outcome.Result = &result
+		} else if !errors.As(err, &outcome.Rejection) {
 			return Outcome{}, fmt.Errorf("score track: %w", err)
 		}
-		if index == 0 {
-			firstRejected = Outcome{Rejection: rejection, Track: track, ModelVersion: pose.ModelVersion}
+		if index == 0 || sumRepetitionScores(outcome) > sumRepetitionScores(trainee) {
+			trainee = outcome
 		}
 	}
-	return firstRejected, nil
+	return trainee, nil
+}
+
+// sumRepetitionScores returns -1 for a rejection, which ranks it below every verdict.
+func sumRepetitionScores(outcome Outcome) int {
+	if outcome.Result == nil {
+		return -1
+	}
+	total := 0
+	for _, repetition := range outcome.Result.Repetitions {
+		total += repetition.Score
+	}
+	return total
 }

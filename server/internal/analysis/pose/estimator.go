@@ -55,6 +55,10 @@ func (e *Estimator) TrackPeople(ctx context.Context, clipPath string, info video
 	if err != nil {
 		return nil, err
 	}
+	return buildTracks(tracklets, info), nil
+}
+
+func buildTracks(tracklets []*tracklet, info video.Info) []posetrack.Track {
 	people := selectForeground(linkTracklets(tracklets))
 	if len(people) == 0 {
 		people = []*tracklet{{}}
@@ -63,7 +67,7 @@ func (e *Estimator) TrackPeople(ctx context.Context, clipPath string, info video
 	for index, person := range people {
 		tracks[index] = person.buildTrack(info.Width, info.Height)
 	}
-	return tracks, nil
+	return tracks
 }
 
 // findTracklets runs the decoder and the tracker concurrently.

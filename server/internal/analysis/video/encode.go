@@ -26,10 +26,11 @@ var playbackFormat = outputFormat{
 }
 
 var thumbnailFormat = outputFormat{
-	maxShortSide:     360,
-	maxLongSide:      640,
-	colourFilter:     "scale=out_color_matrix=bt601:out_range=full,format=yuvj420p",
-	encoderArguments: []string{"-frames:v", "1", "-q:v", "4", "-f", "mjpeg"},
+	maxShortSide: 360,
+	maxLongSide:  640,
+	colourFilter: "scale=out_color_matrix=bt601:out_range=full,format=yuvj420p",
+	// The clip's first frame is written, and then overwritten by the requested one.
+	encoderArguments: []string{"-c:v", "mjpeg", "-q:v", "4", "-frames:v", "2", "-update", "1", "-f", "image2"},
 }
 
 // toneMapFilter converts HLG or PQ to BT.709 RGB, with HDR reference white (203 cd/m²) as SDR white.
@@ -48,6 +49,7 @@ func EncodePlaybackCopy(ctx context.Context, inputPath, outputPath string) error
 }
 
 // ExtractThumbnail writes the first frame at or after timeMs to outputPath as an upright SDR JPEG of at most 360p.
+// A clip that ends before timeMs gives its first frame.
 func ExtractThumbnail(ctx context.Context, inputPath, outputPath string, timeMs int) error {
 	if err := transcodeClip(ctx, inputPath, outputPath, thumbnailFormat, timeMs); err != nil {
 		return fmt.Errorf("extract thumbnail: timeMs=%d: %w", timeMs, err)
@@ -55,6 +57,7 @@ func ExtractThumbnail(ctx context.Context, inputPath, outputPath string, timeMs 
 	return nil
 }
 
+// transcodeClip encodes the first frame and those from startMs on.
 func transcodeClip(ctx context.Context, inputPath, outputPath string, format outputFormat, startMs int) error {
 	info, err := ProbeClip(ctx, inputPath)
 	if err != nil {
@@ -63,7 +66,7 @@ func transcodeClip(ctx context.Context, inputPath, outputPath string, format out
 	width, height := float64(info.Width), float64(info.Height)
 	scale := min(1, format.maxShortSide/min(width, height), format.maxLongSide/max(width, height))
 	filters := []string{
-		fmt.Sprintf("select='gte(round(1000*t),%d)'", startMs),
+		fmt.Sprintf("select='eq(n,0)+gte(round(1000*t),%d)'", startMs),
 		fmt.Sprintf("scale=%d:%d,setsar=1", roundToEven(scale*width), roundToEven(scale*height)),
 	}
 	if info.IsHDR {
@@ -76,7 +79,7 @@ func transcodeClip(ctx context.Context, inputPath, outputPath string, format out
 		format.encoderArguments,
 		[]string{
 			"-threads", codecThreadCount, "-map_metadata", "-1", "-map_chapters", "-1", "-bitexact",
-			"-abort_on", "empty_output", "-y", "file:" + outputPath,
+			"-y", "file:" + outputPath,
 		},
 	))
 	return err
