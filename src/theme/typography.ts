@@ -11,7 +11,10 @@ function defineFont(fontFamily: keyof typeof fontAssets, fontSize: number, lineH
 }
 
 export const typography = {
+  countdown: { ...defineFont('Roboto_800ExtraBold', 190, 210), letterSpacing: -6 },
+  timer: { ...defineFont('Roboto_800ExtraBold', 96, 108), fontVariant: ['tabular-nums'] },
   hero: { ...defineFont('Roboto_800ExtraBold', 44, 50), letterSpacing: -1 },
+  scoreLarge: { ...defineFont('Roboto_800ExtraBold', 36, 40), fontVariant: ['tabular-nums'] },
   display: { ...defineFont('Roboto_800ExtraBold', 28, 34), letterSpacing: -0.4 },
   headline: defineFont('Roboto_800ExtraBold', 21, 27),
   header: defineFont('Roboto_500Medium', 20, 28),

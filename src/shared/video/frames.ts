@@ -7,7 +7,11 @@ export function findFrameIndex(frames: readonly TimedFrame[], timeMs: number): n
   return frames.findLastIndex((frame) => frame.timeMs <= timeMs);
 }
 
-/** The start time of the frame on screen at `timeMs`, or `timeMs` itself when there is none. */
+/** The frame time nearest to `timeMs`, or `timeMs` itself when `frames` is empty. */
 export function snapToFrame(frames: readonly TimedFrame[], timeMs: number): number {
-  return frames[findFrameIndex(frames, timeMs)]?.timeMs ?? timeMs;
+  const index = findFrameIndex(frames, timeMs);
+  const earlierMs = frames[index]?.timeMs;
+  const laterMs = frames[index + 1]?.timeMs;
+  if (earlierMs === undefined || laterMs === undefined) return earlierMs ?? laterMs ?? timeMs;
+  return timeMs - earlierMs <= laterMs - timeMs ? earlierMs : laterMs;
 }

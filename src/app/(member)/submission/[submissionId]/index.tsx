@@ -1,0 +1,1 @@
+export { SubmissionDetailScreen as default } from '@/features/results';
