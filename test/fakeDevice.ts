@@ -10,6 +10,8 @@ import type {
   ViewfinderProps,
 } from '@/infrastructure/device/device';
 
+import { createFakeFileCache } from './fakeFileCache';
+
 export function buildClip(overrides: Partial<Clip> = {}): Clip {
   return { uri: 'file:///cache/clip.mp4', durationSec: 8, sizeBytes: 2_000_000, ...overrides };
 }
@@ -67,7 +69,9 @@ export function createFakeDevice(overrides: Partial<Device> = {}): Device {
     camera: createFakeCamera(),
     gallery: { pickClip: async () => ({ status: 'picked', clip: buildClip() }) },
     fileStore: createFakeFileStore(),
+    fileCache: createFakeFileCache(),
     createThumbnail: async () => 'file:///cache/thumbnail.jpg',
+    playSound: jest.fn(),
     openSettings: jest.fn(),
     ...overrides,
   };

@@ -7,6 +7,7 @@ const fixedColors = {
   videoBackdrop: '#1B1B20',
   onDark: '#FFFFFF',
   onDarkSecondary: 'rgba(255, 255, 255, 0.88)',
+  onDarkOutline: 'rgba(255, 255, 255, 0.6)',
   onDarkTrack: 'rgba(255, 255, 255, 0.22)',
   onDarkFill: 'rgba(255, 255, 255, 0.14)',
   onDarkHalo: 'rgba(255, 255, 255, 0.07)',

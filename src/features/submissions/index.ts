@@ -1,9 +1,11 @@
+export { fetchSubmission } from './api/submissionsApi';
 export { PendingSubmissions } from './components/PendingSubmissions';
 export { SubmissionRow } from './components/SubmissionRow';
 export { SubmissionThumbnail } from './components/SubmissionThumbnail';
 export { VERDICT_LABELS, VerdictBadge } from './components/VerdictBadge';
 export { describeFailure } from './domain/describeFailure';
-export { formatDateTime } from './domain/formatDate';
+export { formatDateTime, formatShortDate } from './domain/formatDate';
+export { formatMegabytes } from './domain/formatMegabytes';
 export { useDeleteSubmission } from './queries/useDeleteSubmission';
 export { useSubmission } from './queries/useSubmission';
 export { useSubmissionList } from './queries/useSubmissionList';
@@ -11,3 +13,5 @@ export { useSubmissionSync } from './queries/useSubmissionSync';
 export { useDraftCount } from './queue/uploadStore';
 export { useDiscardDrafts } from './queue/useDiscardDrafts';
 export { useSaveDraft } from './queue/useSaveDraft';
+export { HistoryScreen } from './screens/HistoryScreen';
+export { ProgressScreen } from './screens/ProgressScreen';

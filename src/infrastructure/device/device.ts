@@ -1,5 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { FileCache } from './fileCache';
+
 /** Encrypted key-value storage. */
 export interface SecureStore {
   getItem(key: string): Promise<string | null>;
@@ -70,14 +72,19 @@ export interface FileStore {
   clearTemporaryFiles(): void;
 }
 
+export type SoundName = 'countdown' | 'start' | 'stop';
+
 /** The parts of the phone that the app reaches through an adapter. */
 export interface Device {
   secureStore: SecureStore;
   camera: Camera;
   gallery: Gallery;
   fileStore: FileStore;
+  fileCache: FileCache;
   /** Writes the frame at `timeMs` to a temporary image file, and returns its URI. */
   createThumbnail(videoUri: string, timeMs: number): Promise<string>;
+  /** Plays over the user's music, also in silent mode. */
+  playSound(name: SoundName): Promise<void>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
 }

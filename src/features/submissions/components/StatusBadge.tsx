@@ -6,17 +6,13 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { Badge } from '@/shared/ui/Badge';
 
 import { describeFailure } from '../domain/describeFailure';
-import type { SubmissionSummary } from '../domain/submissionSummary';
-import { getUploadPercentage, type Upload } from '../domain/upload';
-
-interface StatusBadgeProps {
-  submission: SubmissionSummary;
-  upload: Upload | undefined;
-}
+import type { LiveSubmission } from '../domain/submissionSummary';
+import { getUploadPercentage } from '../domain/upload';
 
 /** The state of a submission without a verdict. */
-export function StatusBadge({ submission, upload }: StatusBadgeProps) {
-  switch (submission.status) {
+export function StatusBadge({ submission }: { submission: LiveSubmission }) {
+  const { status, upload } = submission;
+  switch (status) {
     case 'draft':
       return <Badge icon={CloudUpload} label="Draft" />;
     case 'uploading':

@@ -22,10 +22,9 @@ interface SubmissionRowProps {
 }
 
 export function SubmissionRow({ submission: listedSubmission, hasDay = true, onPress }: SubmissionRowProps) {
-  const upload = useUpload(listedSubmission.id);
-  const submission = applyUploadState(listedSubmission, upload);
+  const submission = applyUploadState(listedSubmission, useUpload(listedSubmission.id));
   const { id, lessonTitle, thumbnailUrl, result, createdAt } = submission;
-  const action = selectAction(submission, upload !== undefined);
+  const action = selectAction(submission);
 
   return (
     <View style={styles.row}>
@@ -56,7 +55,7 @@ export function SubmissionRow({ submission: listedSubmission, hasDay = true, onP
         >
           {!result && (
             <View style={styles.status}>
-              <StatusBadge submission={submission} upload={upload} />
+              <StatusBadge submission={submission} />
             </View>
           )}
         </ListRow>

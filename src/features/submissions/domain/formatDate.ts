@@ -14,6 +14,11 @@ export function formatDay(timestamp: string): string {
   return formatRelativeDay(timestamp, 'EEEE d MMMM');
 }
 
+/** "Today", "Yesterday" or "7 Jan". */
+export function formatShortDate(timestamp: string): string {
+  return formatRelativeDay(timestamp, 'd MMM');
+}
+
 /** "18:40". */
 export function formatTime(timestamp: string): string {
   return format(timestamp, 'HH:mm');
@@ -21,5 +26,5 @@ export function formatTime(timestamp: string): string {
 
 /** "Today, 18:40" or "7 Jan, 18:40". */
 export function formatDateTime(timestamp: string): string {
-  return `${formatRelativeDay(timestamp, 'd MMM')}, ${formatTime(timestamp)}`;
+  return `${formatShortDate(timestamp)}, ${formatTime(timestamp)}`;
 }

@@ -1,4 +1,4 @@
-import type { SubmissionSummary } from './submissionSummary';
+import type { LiveSubmission } from './submissionSummary';
 
 export type SubmissionAction = 'discard' | 'cancel' | 'retry' | 'filmAgain' | 'pickAnother' | 'remove';
 
@@ -11,13 +11,14 @@ export const ACTION_LABELS: Record<SubmissionAction, string> = {
   remove: 'Remove',
 };
 
-function selectFailureAction({ errorCode }: SubmissionSummary, isClipOnPhone: boolean): SubmissionAction {
+export function selectFailureAction({ errorCode, upload }: LiveSubmission): SubmissionAction {
   switch (errorCode) {
     case 'no_pose':
     case 'technique_not_detected':
       return 'filmAgain';
     case 'upload_failed':
-      return isClipOnPhone ? 'retry' : 'filmAgain';
+      // Only the phone that holds the clip can send it again.
+      return upload ? 'retry' : 'filmAgain';
     case 'analysis_failed':
       return 'retry';
     default:
@@ -26,14 +27,14 @@ function selectFailureAction({ errorCode }: SubmissionSummary, isClipOnPhone: bo
 }
 
 /** What the user can do about a submission without a verdict. Null while the server works on it. */
-export function selectAction(submission: SubmissionSummary, isClipOnPhone: boolean): SubmissionAction | null {
+export function selectAction(submission: LiveSubmission): SubmissionAction | null {
   switch (submission.status) {
     case 'draft':
       return 'discard';
     case 'uploading':
       return 'cancel';
     case 'failed':
-      return selectFailureAction(submission, isClipOnPhone);
+      return selectFailureAction(submission);
     case 'cancelled':
       return 'remove';
     default:

@@ -17,6 +17,9 @@ export type SubmissionSummary = Pick<
   | 'createdAt'
 >;
 
+/** A submission as it stands on this phone. `upload` is set while the queue holds it. */
+export type LiveSubmission = SubmissionSummary & { upload?: Upload };
+
 const PENDING_STATUSES: SubmissionStatus[] = ['draft', 'uploading', 'queued', 'analysing'];
 
 export function isPending({ status }: SubmissionSummary): boolean {
@@ -29,13 +32,10 @@ export function summariseDraft({ id, lessonId, lessonTitle, createdAt }: Draft):
 }
 
 /** While an upload is in the queue, its state is newer than the server's. */
-export function applyUploadState(
-  submission: SubmissionSummary,
-  upload: Upload | undefined,
-): SubmissionSummary {
+export function applyUploadState(submission: SubmissionSummary, upload: Upload | undefined): LiveSubmission {
   if (!upload) return submission;
   const errorCode = upload.status === 'failed' ? upload.errorCode : null;
-  return { ...submission, status: upload.status, errorCode, result: null };
+  return { ...submission, status: upload.status, errorCode, result: null, upload };
 }
 
 export function matchesFilters(

@@ -46,3 +46,10 @@ export function useDrafts(): Draft[] {
 export function useDraftCount(): number {
   return useDrafts().length;
 }
+
+/** The number of clips that the queue will send without the user's help. */
+export function useWaitingUploadCount(): number {
+  return useUploadStore(
+    ({ uploads }) => uploads.filter(({ status }) => status === 'draft' || status === 'uploading').length,
+  );
+}

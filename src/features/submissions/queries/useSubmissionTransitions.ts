@@ -10,24 +10,30 @@ import { findUpload } from '../domain/upload';
 import { dispatchUploadAction, getUploads } from '../queue/uploadStore';
 
 /** The queue handles a submission that it holds, even offline; the server handles any other. */
-function useTransitionMutation(
+function useSubmissionTransition(
   type: 'cancelled' | 'retried',
   sendRequest: (id: string) => Promise<Submission>,
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: async (id: string) => {
-      if (findUpload(getUploads(), id)) dispatchUploadAction({ type, id });
-      else storeSubmission(queryClient, await sendRequest(id));
-    },
+  const { mutate, isPending } = useMutation({
+    mutationFn: sendRequest,
+    onSuccess: (submission) => storeSubmission(queryClient, submission),
     onError: (error) => showToast({ message: describeApiError(error) }),
   });
+
+  function requestTransition(id: string, onSuccess?: () => void) {
+    if (!findUpload(getUploads(), id)) return mutate(id, { onSuccess });
+    dispatchUploadAction({ type, id });
+    onSuccess?.();
+  }
+
+  return { requestTransition, isPending };
 }
 
 export function useCancelSubmission() {
-  return useTransitionMutation('cancelled', cancelSubmission);
+  return useSubmissionTransition('cancelled', cancelSubmission);
 }
 
 export function useRetrySubmission() {
-  return useTransitionMutation('retried', retrySubmission);
+  return useSubmissionTransition('retried', retrySubmission);
 }
