@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
 
-import { SubmissionThumbnail } from '@/features/submissions';
+import { formatShortDate, SubmissionThumbnail } from '@/features/submissions';
 import type { CategoryClip } from '@/infrastructure/http/api.gen';
 import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
@@ -10,8 +10,6 @@ import { Divider } from '@/shared/ui/Divider';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { spacing } from '@/theme';
-
-import { formatShortDate } from '../domain/formatShortDate';
 
 /** The best and the latest clip side by side, above the comment on the latest. */
 export function CategoryClips({

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatShortDate } from '@/features/submissions';
 import type { Milestone } from '@/infrastructure/http/api.gen';
 import { ListRow } from '@/shared/ui/ListRow';
 import { MilestoneMedal } from '@/shared/ui/MilestoneMedal';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Text } from '@/shared/ui/Text';
-
-import { formatShortDate } from '../domain/formatShortDate';
 
 export function MilestoneRow({ milestone }: { milestone: Milestone }) {
   const { id, title, description, progress, target, earnedAt } = milestone;

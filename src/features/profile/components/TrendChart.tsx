@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { formatShortDate } from '@/features/submissions';
 import type { TrendPoint } from '@/infrastructure/http/api.gen';
 import { Text } from '@/shared/ui/Text';
 
@@ -10,7 +11,6 @@ import { TextLink } from './TextLink';
 import { TrendPlot } from './TrendPlot';
 import { TrendSelection } from './TrendSelection';
 import { useCardContentWidth } from './useCardContentWidth';
-import { formatShortDate } from '../domain/formatShortDate';
 import { calculateTrendLayout, CHART_PADDING, findNearestPointIndex } from '../domain/trendLayout';
 
 /** A tap or a sideways drag selects a point, and a tap on the selected point opens its submission. */

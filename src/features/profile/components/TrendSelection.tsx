@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { formatShortDate } from '@/features/submissions';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { createThemedStyles, radii } from '@/theme';
 
-import { formatShortDate } from '../domain/formatShortDate';
 import { CHART_PADDING, type PlottedPoint } from '../domain/trendLayout';
 
 const MARKER_SIZE = 14;

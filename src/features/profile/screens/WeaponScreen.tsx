@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { LessonRow, useLessons } from '@/features/lessons';
+import { formatShortDate } from '@/features/submissions';
 import type { LessonCategory, LessonProgress } from '@/infrastructure/http/api.gen';
 import { NotFoundScreen } from '@/navigation/NotFoundScreen';
 import { StackScreenLayout } from '@/navigation/StackScreenLayout';
@@ -15,7 +16,6 @@ import { createThemedStyles, radii } from '@/theme';
 
 import { TrainLessonButton } from '../components/TrainLessonButton';
 import { WeaponBanner } from '../components/WeaponBanner';
-import { formatShortDate } from '../domain/formatShortDate';
 import { selectLessonToTrain } from '../domain/lessonOrder';
 
 export function WeaponScreen() {
