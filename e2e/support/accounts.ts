@@ -7,7 +7,7 @@ import axios, { type AxiosInstance } from 'axios';
 import type { ProfileUpdate, Session, Submission } from '@/infrastructure/http/api.gen';
 
 import { getReferenceClipPath } from './clips';
-import { API_URL } from './environment';
+import { API_URL, USES_DEV_SERVERS } from './environment';
 
 export const PASSWORD = 'e2e-password';
 
@@ -59,6 +59,8 @@ export async function submitClip(
 
 /** Opens `path` as `account`, by writing the session into the preview's secure store once. */
 export async function openSignedIn(page: Page, account: Account, path = '/'): Promise<void> {
+  // Metro would reload the page whenever a source file changes during the test.
+  if (USES_DEV_SERVERS) await page.routeWebSocket(/\/(hot|message)/, () => {});
   await page.addInitScript(
     (session) => {
       if (sessionStorage.getItem(session.token)) return;

@@ -1,6 +1,13 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
 import { useColors } from '@/theme';
 
-/** The screen layouts draw every header, so the navigator draws none. */
-export function useStackOptions() {
-  return { headerShown: false, contentStyle: { backgroundColor: useColors().canvas } };
+export function useStackOptions(): NativeStackNavigationOptions {
+  return {
+    // The screen layouts draw every header.
+    headerShown: false,
+    // Once the viewfinder has unlocked rotation, Android rotates every screen that names no orientation.
+    orientation: 'portrait_up',
+    contentStyle: { backgroundColor: useColors().canvas },
+  };
 }

@@ -29,7 +29,7 @@ export const lightColors = {
   divider: '#ECECEF',
   border: '#CACCCD',
   pass: '#15803D',
-  passFill: '#E7F6EC',
+  passFill: '#EAF8EE',
   fail: '#B80E10',
   failFill: '#FCEBEB',
   failBanner: '#16161A',

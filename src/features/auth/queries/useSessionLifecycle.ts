@@ -2,14 +2,16 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 
+import type { FileCache } from '@/infrastructure/device/device';
 import { useDevice } from '@/infrastructure/device/DeviceContext';
 import { persistOptions } from '@/infrastructure/query/queryClient';
 import { loadSession, saveSession, setSession, useSessionStore } from '@/infrastructure/session/sessionStore';
 
-function clearCachedData(queryClient: QueryClient): void {
+function clearCachedData(queryClient: QueryClient, fileCache: FileCache): void {
   queryClient.removeQueries();
   void persistOptions.persister.removeClient();
   void Image.clearDiskCache();
+  void fileCache.clearFiles();
 }
 
 /**
@@ -17,7 +19,7 @@ function clearCachedData(queryClient: QueryClient): void {
  * when it ends. Returns whether the restore has finished.
  */
 export function useSessionLifecycle(): boolean {
-  const { secureStore } = useDevice();
+  const { secureStore, fileCache } = useDevice();
   const queryClient = useQueryClient();
   const [isRestored, setIsRestored] = useState(false);
 
@@ -28,9 +30,9 @@ export function useSessionLifecycle(): boolean {
 
     return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
       void saveSession(secureStore, session);
-      if (previousSession && !session) clearCachedData(queryClient);
+      if (previousSession && !session) clearCachedData(queryClient, fileCache);
     });
-  }, [secureStore, queryClient]);
+  }, [secureStore, fileCache, queryClient]);
 
   return isRestored;
 }
