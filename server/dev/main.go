@@ -13,6 +13,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/redis/go-redis/v9"
 	"github.com/rs/cors"
 	"golang.org/x/sync/errgroup"
 
@@ -42,6 +43,9 @@ func runServer(ctx context.Context, shouldReset bool) error {
 	if err != nil {
 		return err
 	}
+	logger := logging.NewLogger(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redis.SetLogger(logging.RedisLogger{Logger: logger})
+
 	// Binding first stops a second instance before it resets the data of a running one.
 	listener, err := net.Listen("tcp", net.JoinHostPort(settings.Listener.Host, settings.Listener.Port))
 	if err != nil {
@@ -56,7 +60,6 @@ func runServer(ctx context.Context, shouldReset bool) error {
 		return err
 	}
 	defer store.Close()
-	logger := logging.NewLogger(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 	platform, err := app.OpenPlatform(settings.Database, settings.Redis, store, logger)
 	if err != nil {
 		return err

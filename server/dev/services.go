@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"os"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/redis/go-redis/v9"
@@ -15,7 +16,9 @@ import (
 // prepareServices checks that PostgreSQL and Redis answer and creates the database when it is missing.
 func prepareServices(ctx context.Context, settings devSettings, shouldReset bool) error {
 	if err := prepareDatabase(ctx, settings.Database.URL, shouldReset); err != nil {
-		return fmt.Errorf("start PostgreSQL and create a role with CREATEDB (see the README), or set DATABASE_URL: %w", err)
+		// pgx reports each address that it tried on its own line.
+		cause := strings.Join(strings.Fields(err.Error()), " ")
+		return fmt.Errorf("start PostgreSQL and create a role with CREATEDB (see the README), or set DATABASE_URL: %s", cause)
 	}
 	if err := prepareRedis(ctx, settings.Redis, shouldReset); err != nil {
 		return fmt.Errorf("start Redis or set REDIS_URL: %w", err)

@@ -5,6 +5,8 @@ import (
 	"log/slog"
 	"os"
 
+	"github.com/redis/go-redis/v9"
+
 	"mongkon/server/internal/app"
 	"mongkon/server/internal/config"
 	"mongkon/server/internal/logging"
@@ -27,6 +29,7 @@ func withPlatform(ctx context.Context, settings platformSettings, run func(*app.
 	}
 	defer store.Close()
 	logger := logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redis.SetLogger(logging.RedisLogger{Logger: logger})
 	platform, err := app.OpenPlatform(settings.Database, settings.Redis, store, logger)
 	if err != nil {
 		return err

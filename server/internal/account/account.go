@@ -64,6 +64,21 @@ type user struct {
 	LockedAt     *time.Time
 }
 
+// Identity is how a user signs in. Email is nil for a social identity without a verified address.
+type Identity struct {
+	AuthSubject string
+	Email       *string
+}
+
+// GetIdentity returns the identity of a user.
+func (s *Service) GetIdentity(ctx context.Context, userID uuid.UUID) (Identity, error) {
+	var identity Identity
+	if err := s.DB.WithContext(ctx).Model(&user{}).Take(&identity, "id = ?", userID).Error; err != nil {
+		return Identity{}, fmt.Errorf("read user id=%s: %w", userID, err)
+	}
+	return identity, nil
+}
+
 func (s *Service) createUser(ctx context.Context, newUser user, displayName string) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Create(&newUser).Error; err != nil {

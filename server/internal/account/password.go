@@ -20,9 +20,9 @@ const maxPasswordBytes = 72
 
 // Register creates a password account with its profile and signs it in.
 func (s *Service) Register(ctx context.Context, email, password, displayName string) (Grant, error) {
-	email = normalizeEmail(email)
-	if address, err := mail.ParseAddress(email); err != nil || address.Address != email {
-		return Grant{}, fmt.Errorf("%w: email is not an address", apperror.ErrInvalidInput)
+	email, err := parseEmail(email)
+	if err != nil {
+		return Grant{}, err
 	}
 	passwordHash, err := hashPassword(password)
 	if err != nil {
@@ -78,6 +78,15 @@ func hashPassword(password string) (string, error) {
 	}
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
 	return string(hash), err
+}
+
+// parseEmail normalizes email and checks that it is one address without a display name.
+func parseEmail(email string) (string, error) {
+	email = normalizeEmail(email)
+	if address, err := mail.ParseAddress(email); err != nil || address.Address != email {
+		return "", fmt.Errorf("%w: email is not an address", apperror.ErrInvalidInput)
+	}
+	return email, nil
 }
 
 func normalizeEmail(email string) string {

@@ -35,7 +35,10 @@ type passwordReset struct {
 // RequestPasswordReset queues SendResetCode. It does not read the user, so neither its result nor its duration
 // reveals whether email is registered.
 func (s *Service) RequestPasswordReset(ctx context.Context, email string) error {
-	email = normalizeEmail(email)
+	email, err := parseEmail(email)
+	if err != nil {
+		return err
+	}
 	if err := s.Limiter.CountRequest(ctx, ratelimit.PasswordResetsPerEmail, email); err != nil {
 		return err
 	}

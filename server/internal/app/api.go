@@ -90,7 +90,7 @@ func NewAPI(platform *Platform, settings config.API, mailer account.Mailer, getB
 // Serve runs until ctx ends, and then waits for the running requests and tasks.
 func (a *API) Serve(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { a.platform.bus.Run(ctx); return nil })
+	a.platform.bus.Start(ctx)
 	group.Go(func() error { a.repeatMaintenance(ctx); return nil })
 	group.Go(func() error { return a.platform.queue.ConsumeAccountTasks(ctx, a.Accounts, a.Accounts.Mailer) })
 	group.Go(func() error { return a.serveHTTP(ctx, listener) })

@@ -53,7 +53,7 @@ func (b *Bus) Publish(ctx context.Context, event Event) error {
 	return b.client.Publish(ctx, b.channelName, payload).Err()
 }
 
-// Subscribe returns the events of one user. They arrive while Run is running.
+// Subscribe returns the events of one user. They arrive after Start.
 func (b *Bus) Subscribe(userID uuid.UUID) (events <-chan Event, unsubscribe func()) {
 	subscription := make(chan Event, subscriptionBufferSize)
 	b.mutex.Lock()
@@ -72,14 +72,18 @@ func (b *Bus) Subscribe(userID uuid.UUID) (events <-chan Event, unsubscribe func
 	}
 }
 
-// Run distributes events until ctx ends. The Redis client subscribes again after a lost connection.
-func (b *Bus) Run(ctx context.Context) {
+// Start distributes events in the background until ctx ends. The Redis client subscribes again after a lost connection.
+func (b *Bus) Start(ctx context.Context) {
 	redisSubscription := b.client.Subscribe(ctx, b.channelName)
 	context.AfterFunc(ctx, func() { _ = redisSubscription.Close() })
-	for message := range redisSubscription.Channel() {
+	go b.distributeMessages(redisSubscription.Channel())
+}
+
+func (b *Bus) distributeMessages(messages <-chan *redis.Message) {
+	for message := range messages {
 		var event Event
 		if err := json.Unmarshal([]byte(message.Payload), &event); err != nil {
-			b.logger.ErrorContext(ctx, "event is not valid JSON", "error", err)
+			b.logger.Error("event is not valid JSON", "error", err)
 			continue
 		}
 		b.distributeEvent(event)

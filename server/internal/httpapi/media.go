@@ -3,14 +3,12 @@ package httpapi
 import (
 	"context"
 	"fmt"
-	"io/fs"
 	"net/http"
 	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
 
-	"mongkon/server/internal/apperror"
 	"mongkon/server/internal/storage"
 )
 
@@ -33,12 +31,8 @@ func (s *Server) signMediaURL(ctx context.Context, key *string) *string {
 // serveMedia serves a public object, or a private one whose URL is signed, with byte ranges.
 func (s *Server) serveMedia(c *gin.Context) {
 	key := strings.TrimPrefix(c.Param("key"), "/")
-	if !fs.ValidPath(key) {
-		abortWithError(c, fmt.Errorf("%w: object key=%q", apperror.ErrNotFound, key))
-		return
-	}
 	cacheControl := "public, max-age=31536000, immutable"
-	if !strings.HasPrefix(key, storage.PublicPrefix) {
+	if !storage.IsPublicKey(key) {
 		if err := mediaSigner(s.MediaSigningKey).verifyKey(key, c.Request.URL.Query(), time.Now()); err != nil {
 			abortWithError(c, err)
 			return

@@ -71,11 +71,8 @@ func (s *Server) GetCategoryStats(ctx context.Context, request api.GetCategorySt
 }
 
 func (s *Server) getUserProfile(ctx context.Context, userID uuid.UUID) (api.UserProfile, error) {
-	var user struct {
-		AuthSubject string
-		Email       *string
-	}
-	if err := s.DB.WithContext(ctx).Table("users").Take(&user, "id = ?", userID).Error; err != nil {
+	identity, err := s.Accounts.GetIdentity(ctx, userID)
+	if err != nil {
 		return api.UserProfile{}, err
 	}
 	overview, err := profile.GetOverview(s.DB.WithContext(ctx), userID, time.Now())
@@ -83,7 +80,7 @@ func (s *Server) getUserProfile(ctx context.Context, userID uuid.UUID) (api.User
 		return api.UserProfile{}, err
 	}
 	userProfile := convertOverview(overview)
-	userProfile.AuthSubject, userProfile.Email = user.AuthSubject, user.Email
+	userProfile.AuthSubject, userProfile.Email = identity.AuthSubject, identity.Email
 	return userProfile, nil
 }
 
@@ -92,12 +89,8 @@ func (s *Server) getCategoryClip(ctx context.Context, clip *profile.CategoryClip
 	if clip == nil {
 		return nil, nil
 	}
-	var submitted struct {
-		LessonTitle  string
-		ThumbnailKey *string
-		CreatedAt    time.Time
-	}
-	if err := s.DB.WithContext(ctx).Table("submissions").Take(&submitted, "id = ?", clip.SubmissionID).Error; err != nil {
+	submitted, err := s.Submissions.GetSubmission(ctx, getUserID(ctx), clip.SubmissionID)
+	if err != nil {
 		return nil, err
 	}
 	return &api.CategoryClip{

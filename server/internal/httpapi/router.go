@@ -6,6 +6,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 
 	"mongkon/server/api"
 	"mongkon/server/internal/apperror"
@@ -24,6 +25,10 @@ func NewHandler(s *Server) (http.Handler, error) {
 	handleUpload, err := s.newUploadHandler()
 	if err != nil {
 		return nil, err
+	}
+	compressJSON, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{"application/json"}))
+	if err != nil {
+		return nil, fmt.Errorf("create compression middleware: %w", err)
 	}
 
 	router := gin.New()
@@ -47,5 +52,5 @@ func NewHandler(s *Server) (http.Handler, error) {
 	api.RegisterHandlersWithOptions(documented.Group("", limitBodySize, validateRequest(document)), handlers, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidInput(c, err) },
 	})
-	return router, nil
+	return compressJSON(router), nil
 }

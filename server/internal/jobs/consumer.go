@@ -3,6 +3,7 @@ package jobs
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"time"
 
@@ -54,6 +55,7 @@ func (q *Queue) ConsumeSubmissionTasks(ctx context.Context, processor Submission
 // ConsumeAccountTasks runs until ctx ends.
 func (q *Queue) ConsumeAccountTasks(ctx context.Context, processor AccountProcessor, mailer Mailer) error {
 	mux := asynq.NewServeMux()
+	mux.Use(discardAfterLastRetry)
 	registerHandler(mux, passwordResetTask, processor.SendResetCode)
 	registerHandler(mux, accountRemovalTask, processor.RemoveAccount)
 	registerHandler(mux, mailTask, mailer.SendMessage)
@@ -86,6 +88,19 @@ func (q *Queue) consumeTasks(ctx context.Context, handler asynq.Handler, priorit
 	<-ctx.Done()
 	server.Shutdown()
 	return nil
+}
+
+// discardAfterLastRetry keeps payloads with an e-mail address out of asynq's archive, which lasts 90 days.
+func discardAfterLastRetry(next asynq.Handler) asynq.Handler {
+	return asynq.HandlerFunc(func(ctx context.Context, task *asynq.Task) error {
+		err := next.ProcessTask(ctx, task)
+		retryCount, _ := asynq.GetRetryCount(ctx)
+		maxRetryCount, _ := asynq.GetMaxRetry(ctx)
+		if err != nil && retryCount >= maxRetryCount {
+			return errors.Join(err, asynq.RevokeTask)
+		}
+		return err
+	})
 }
 
 func registerHandler[Payload any](mux *asynq.ServeMux, task taskType, handle func(context.Context, Payload) error) {

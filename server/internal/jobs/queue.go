@@ -23,27 +23,26 @@ const (
 	accountQueue  = "account"
 )
 
-// uniquenessLifetime is how long an unfinished task suppresses an equal one. A task id would suppress it for as long
-// as asynq keeps the task in its archive.
-const uniquenessLifetime = 5 * time.Minute
-
 type taskType struct {
 	name    string
 	queue   string
 	options []asynq.Option
 }
 
-// Maintenance enqueues a resumable task again until PostgreSQL shows that it is finished. Mail has no such record,
-// so it is retried for longer.
+// Maintenance enqueues the first three again until PostgreSQL shows that they are finished, and Unique drops those
+// copies. A task id would also drop them, but for as long as asynq keeps a failed task in its archive.
+// The delay doubles with each retry: 9 retries span 4 minutes, and 17 span 18 hours.
 var (
-	resumableOptions = []asynq.Option{asynq.MaxRetry(3), asynq.Unique(uniquenessLifetime)}
-
-	analysisTask       = taskType{"submission:analyse", analysisQueue, resumableOptions}
-	playbackCopyTask   = taskType{"submission:create_playback_copy", playbackQueue, resumableOptions}
-	accountRemovalTask = taskType{"account:remove", accountQueue, resumableOptions}
-	passwordResetTask  = taskType{"account:send_reset_code", accountQueue, []asynq.Option{asynq.MaxRetry(9)}}
-	mailTask           = taskType{"mail:send", accountQueue, []asynq.Option{asynq.MaxRetry(16)}}
+	analysisTask       = newTaskType("submission:analyse", analysisQueue, asynq.MaxRetry(9), asynq.Unique(5*time.Minute))
+	playbackCopyTask   = newTaskType("submission:create_playback_copy", playbackQueue, asynq.MaxRetry(17), asynq.Unique(24*time.Hour))
+	accountRemovalTask = newTaskType("account:remove", accountQueue, asynq.MaxRetry(9), asynq.Unique(5*time.Minute))
+	passwordResetTask  = newTaskType("account:send_reset_code", accountQueue, asynq.MaxRetry(9))
+	mailTask           = newTaskType("mail:send", accountQueue, asynq.MaxRetry(17))
 )
+
+func newTaskType(name, queue string, options ...asynq.Option) taskType {
+	return taskType{name: name, queue: queue, options: options}
+}
 
 type submissionPayload struct {
 	SubmissionID uuid.UUID `json:"submissionId"`

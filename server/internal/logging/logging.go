@@ -1,8 +1,9 @@
-// Package logging adds the id of the current request to structured logs.
+// Package logging builds the structured logger.
 package logging
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 )
 
@@ -35,4 +36,14 @@ func (h requestIDHandler) WithAttrs(attrs []slog.Attr) slog.Handler {
 
 func (h requestIDHandler) WithGroup(name string) slog.Handler {
 	return requestIDHandler{h.Handler.WithGroup(name)}
+}
+
+// RedisLogger adapts Logger for redis.SetLogger.
+type RedisLogger struct {
+	Logger *slog.Logger
+}
+
+// Printf logs at the debug level, because go-redis also returns each failure to its caller.
+func (l RedisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.Logger.DebugContext(ctx, fmt.Sprintf(format, args...))
 }

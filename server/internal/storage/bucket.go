@@ -1,11 +1,14 @@
 package storage
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"io"
 	"net/url"
+	"os"
+	"path/filepath"
 
 	"gocloud.dev/blob"
 	"gocloud.dev/blob/fileblob"
@@ -18,6 +21,8 @@ import (
 // Bucket implements Store with gocloud.dev/blob.
 type Bucket struct {
 	bucket *blob.Bucket
+	// directory is empty for a bucket that is not on disk.
+	directory string
 }
 
 // OpenDirectory opens a bucket in directory, which it creates when missing.
@@ -27,12 +32,15 @@ func OpenDirectory(directory string) (*Bucket, error) {
 	if err != nil {
 		return nil, fmt.Errorf("open storage directory=%q: %w", directory, err)
 	}
-	return &Bucket{bucket: bucket}, nil
+	return &Bucket{bucket: bucket, directory: directory}, nil
 }
 
 // OpenURL opens file:///directory or s3://bucket?region=….
 func OpenURL(ctx context.Context, storageURL url.URL) (*Bucket, error) {
 	if storageURL.Scheme == fileblob.Scheme {
+		if storageURL.Host != "" || storageURL.Path == "" {
+			return nil, fmt.Errorf("open storage: expected file:///absolute/directory, url=%q", storageURL.String())
+		}
 		return OpenDirectory(storageURL.Path)
 	}
 	bucket, err := blob.OpenBucket(ctx, storageURL.String())
@@ -44,7 +52,17 @@ func OpenURL(ctx context.Context, storageURL url.URL) (*Bucket, error) {
 
 // Put implements Store.
 func (b *Bucket) Put(ctx context.Context, key, contentType string, content io.Reader) error {
-	if err := b.bucket.Upload(ctx, key, content, &blob.WriterOptions{ContentType: contentType}); err != nil {
+	ctx, abortWrite := context.WithCancel(ctx)
+	defer abortWrite()
+	writer, err := b.bucket.NewWriter(ctx, key, &blob.WriterOptions{ContentType: contentType})
+	if err != nil {
+		return fmt.Errorf("create object key=%q: %w", key, err)
+	}
+	// Close commits the bytes written so far unless ctx is cancelled, which blob's own Upload does not do.
+	if _, err = io.Copy(writer, content); err != nil {
+		abortWrite()
+	}
+	if err := cmp.Or(err, writer.Close()); err != nil {
 		return fmt.Errorf("write object key=%q: %w", key, err)
 	}
 	return nil
@@ -81,6 +99,10 @@ func (b *Bucket) Delete(ctx context.Context, key string) error {
 
 // DeletePrefix implements Store.
 func (b *Bucket) DeletePrefix(ctx context.Context, prefix string) error {
+	if b.directory != "" {
+		// fileblob would leave the directories, which are named after users and submissions.
+		return os.RemoveAll(filepath.Join(b.directory, prefix))
+	}
 	objects := b.bucket.List(&blob.ListOptions{Prefix: prefix})
 	for {
 		object, err := objects.Next(ctx)

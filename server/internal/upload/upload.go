@@ -6,21 +6,18 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"io/fs"
 	"os"
 	"path/filepath"
 	"slices"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/tus/tusd/v2/pkg/filelocker"
 	"github.com/tus/tusd/v2/pkg/filestore"
 	tus "github.com/tus/tusd/v2/pkg/handler"
 )
 
-// lockPollInterval bounds how long a resumed upload waits for the lock of its stalled request.
-const lockPollInterval = 200 * time.Millisecond
+// infoExtension ends the name of the file in which tusd's filestore describes an upload.
+const infoExtension = ".info"
 
 // ErrIncomplete means that an upload has fewer bytes than its declared size.
 var ErrIncomplete = errors.New("upload is incomplete")
@@ -42,11 +39,7 @@ func OpenStore(directory string) (*Store, error) {
 func (s *Store) NewComposer() *tus.StoreComposer {
 	composer := tus.NewStoreComposer()
 	composer.UseCore(s.files)
-	composer.UseLocker(filelocker.FileLocker{
-		Path:                 s.files.Path,
-		HolderPollInterval:   lockPollInterval,
-		AcquirerPollInterval: lockPollInterval,
-	})
+	composer.UseLocker(s)
 	return composer
 }
 
@@ -78,13 +71,10 @@ func (s *Store) Open(ctx context.Context, id uuid.UUID) (io.ReadCloser, error) {
 	return upload.GetReader(ctx)
 }
 
-// Delete removes the files of an upload, including a lock file that a killed process left.
+// Delete removes whichever files of an upload exist.
 func (s *Store) Delete(id uuid.UUID) error {
-	names, err := fs.Glob(os.DirFS(s.files.Path), id.String()+"*")
-	for _, name := range names {
-		err = errors.Join(err, os.RemoveAll(filepath.Join(s.files.Path, name)))
-	}
-	return err
+	path := s.buildPath(id.String())
+	return errors.Join(os.RemoveAll(path), os.RemoveAll(path+infoExtension))
 }
 
 // ListIDs returns the id of every upload that has a file.
@@ -101,4 +91,8 @@ func (s *Store) ListIDs() ([]uuid.UUID, error) {
 		}
 	}
 	return slices.Compact(ids), nil
+}
+
+func (s *Store) buildPath(id string) string {
+	return filepath.Join(s.files.Path, id)
 }
