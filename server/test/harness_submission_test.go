@@ -101,6 +101,11 @@ func (c *testClient) deleteSubmission(id uuid.UUID) {
 	c.sendJSON(http.MethodDelete, buildSubmissionPath(id), nil).requireStatus(http.StatusNoContent)
 }
 
+func (c *testClient) sendCancel(id uuid.UUID) testResponse {
+	c.t.Helper()
+	return c.sendJSON(http.MethodPost, buildSubmissionPath(id)+"/cancel", nil)
+}
+
 func (c *testClient) retrySubmission(id uuid.UUID) api.Submission {
 	c.t.Helper()
 	return decodeJSON[api.Submission](c.sendJSON(http.MethodPost, buildSubmissionPath(id)+"/retry", nil), http.StatusOK)

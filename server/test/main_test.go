@@ -9,6 +9,8 @@ import (
 	"os"
 	"testing"
 
+	redislogging "github.com/redis/go-redis/v9/logging"
+
 	"mongkon/server/internal/catalog"
 	"mongkon/server/internal/database"
 	"mongkon/server/internal/storage"
@@ -24,6 +26,7 @@ var (
 )
 
 func TestMain(m *testing.M) {
+	redislogging.Disable()
 	if err := runTests(m); err != nil {
 		log.Fatal(err)
 	}
