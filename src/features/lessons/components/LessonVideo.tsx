@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { LessonDetail } from '@/infrastructure/http/api.gen';
 import { Badge } from '@/shared/ui/Badge';
 import { IconButton } from '@/shared/ui/IconButton';
+import { ControlsScrim } from '@/shared/video/ControlsScrim';
 import { usePlayback } from '@/shared/video/usePlayback';
 import { useVideo } from '@/shared/video/useVideo';
 import { createThemedStyles, spacing } from '@/theme';
@@ -61,6 +62,7 @@ export function LessonVideo({ lesson, isMirrored, ref }: LessonVideoProps) {
       {video.status === 'ready' && caption && (
         <Badge label={caption.title} tone="onVideo" style={styles.caption} />
       )}
+      {video.status !== 'failed' && <ControlsScrim />}
       {video.status !== 'failed' && (
         <LessonVideoControls video={video} playback={playback} style={styles.controls}>
           <IconButton
