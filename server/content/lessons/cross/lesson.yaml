@@ -111,7 +111,7 @@ criteria:
     range:
       high: { ideal: 250, good: 600, faulty: 1050 }
     wording:
-      target: Should be back by now
+      target: On the way back
       good: Your hand came straight back
       notVisible: We couldn’t see you come back. Stay in frame and keep filming for two seconds after your last rep.
       high:

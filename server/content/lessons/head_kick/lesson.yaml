@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: ankle_height, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.2, good: 0.5, ideal: 0.72 }
+      low: { faulty: 0.28, good: 0.52, ideal: 0.75 }
     wording:
       target: Neck height
       good: Your kick reached neck height
@@ -47,7 +47,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.1, good: 0.35, ideal: 0.62 }
+      low: { faulty: 0.08, good: 0.3, ideal: 0.68 }
     wording:
       target: Hip through
       good: Your hip turned right over

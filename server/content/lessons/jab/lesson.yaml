@@ -117,7 +117,7 @@ criteria:
     range:
       high: { ideal: 220, good: 550, faulty: 1000 }
     wording:
-      target: Should be back by now
+      target: On the way back
       good: Your hand came straight back
       notVisible: We couldn’t see you come back. Stay in frame and keep filming for two seconds after your last rep.
       high:

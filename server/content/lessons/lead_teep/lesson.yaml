@@ -110,7 +110,7 @@ criteria:
     range:
       high: { ideal: 280, good: 800, faulty: 1400 }
     wording:
-      target: Should be back by now
+      target: On the way back
       good: Your foot came straight back down
       notVisible: We couldn’t see you come back. Stay in frame and keep filming for two seconds after your last rep.
       high:

@@ -117,7 +117,7 @@ criteria:
     range:
       high: { ideal: 300, good: 700, faulty: 1300 }
     wording:
-      target: Should be back by now
+      target: On the way back
       good: You sprang straight back
       notVisible: We couldn’t see you come back. Stay in frame and keep filming for two seconds after your last rep.
       high:

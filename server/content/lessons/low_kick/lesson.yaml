@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.08, good: 0.3, ideal: 0.6 }
+      low: { faulty: 0.06, good: 0.27, ideal: 0.65 }
     wording:
       target: Hip through
       good: Your hip turned in behind the kick

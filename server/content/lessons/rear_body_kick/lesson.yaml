@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.1, good: 0.35, ideal: 0.62 }
+      low: { faulty: 0.08, good: 0.3, ideal: 0.68 }
     wording:
       target: Hip through
       good: Your hip turned right over

@@ -124,7 +124,7 @@ criteria:
     range:
       high: { ideal: 350, good: 750, faulty: 1200 }
     wording:
-      target: Should be back by now
+      target: On the way back
       good: Your arm came straight back
       notVisible: We couldn’t see you come back. Stay in frame and keep filming for two seconds after your last rep.
       high:

@@ -46,7 +46,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.05, good: 0.3, ideal: 0.58 }
+      low: { faulty: 0.04, good: 0.24, ideal: 0.55 }
     wording:
       target: Hip through
       good: Your hip came through behind the knee

@@ -159,3 +159,55 @@ func (f *frame) hipHeight() float64 {
 func convertToDegrees(radians float64) float64 {
 	return radians * 180 / math.Pi
 }
+
+// legLift returns how far a leg is raised above the other, in L. Both legs are in the same image, so a squat, a jump
+// or a moving phone reads 0. The knee must rise too, which leaves out a heel flicked up behind.
+func (f *frame) legLift(side bodySide) float64 {
+	ankleLift := f.point(ankle, side).Y - f.point(ankle, side.opposite()).Y
+	kneeLift := f.point(knee, side).Y - f.point(knee, side.opposite()).Y
+	return min(max(ankleLift, min(kneeLift, 2*ankleLift)), 2*kneeLift) / f.legLength
+}
+
+// raisedLegLift is the legLift of the raised leg, whichever label it has.
+func (f *frame) raisedLegLift() float64 {
+	return max(f.legLift(left), f.legLift(right), 0)
+}
+
+// elbowAdvance returns how far an elbow is forward and up from the mid-shoulder, in T. Every punch and elbow strike
+// raises it: it is about -0.2 in a guard and 0.7 at full reach.
+func (f *frame) elbowAdvance(side bodySide) float64 {
+	offset := f.armOffset(elbow, side)
+	return offset.X + offset.Y
+}
+
+// headRetreat returns how far the nose is behind the mid-hip, in T.
+func (f *frame) headRetreat() float64 {
+	return (f.midpoint(hip).X - f.nose().X) / f.torsoLength
+}
+
+// raisedSide returns the label of the raised leg in this frame.
+func (f *frame) raisedSide() bodySide {
+	if f.legLift(left) >= f.legLift(right) {
+		return left
+	}
+	return right
+}
+
+// faceDirection returns how far the nose is ahead of the ears, in T.
+func (f *frame) faceDirection() float64 {
+	return (f.nose().X - f.midpoint(ear).X) / f.torsoLength
+}
+
+// forearm returns the position of a wrist relative to its elbow, in T.
+func (f *frame) forearm(side bodySide) r2.Vec {
+	return r2.Sub(f.armOffset(wrist, side), f.armOffset(elbow, side))
+}
+
+func (f *frame) visibility(j joint, side bodySide) float64 {
+	return f.visibilities[j.landmarkIndex(side)]
+}
+
+// armVisibility is higher for the arm that is nearer to the lens.
+func (f *frame) armVisibility(side bodySide) float64 {
+	return (f.visibility(elbow, side) + f.visibility(wrist, side)) / 2
+}

@@ -16,7 +16,7 @@ const (
 	// maxRiseMs bounds the search for the base before a pulse. It allows for a slow beginner's strike.
 	maxRiseMs = 1200
 	// maxFallMs bounds the search for the base after a pulse.
-	maxFallMs = 1500
+	maxFallMs = 1000
 )
 
 // pulse is one rise and fall of a signal.
@@ -73,26 +73,40 @@ func findPeaks(frames window, read signal, minHeight float64) []*frame {
 // measurePulse returns the pulse around peak. frames holds no other pulse.
 func measurePulse(frames window, read signal, peak *frame) pulse {
 	p := pulse{peakMs: peak.timeMs, peakValue: read(peak)}
-	isAbove := func(base, level float64) func(*frame) bool {
-		return func(f *frame) bool { return read(f) >= base+level*(p.peakValue-base) }
-	}
-	isAtRest := func(base float64) func(*frame) bool {
-		return func(f *frame) bool { return read(f) <= base+restLevel*(p.peakValue-base) }
+	before, after := frames.slice(frames.startMs(), p.peakMs), frames.slice(p.peakMs, frames.endMs())
+	isBelow := func(base, level float64) func(*frame) bool {
+		return func(f *frame) bool { return read(f) < base+level*(p.peakValue-base) }
 	}
 
-	isOnPlateau := isAbove(frames.slice(frames.startMs(), p.peakMs).min(read), plateauLevel)
-	p.plateauStartMs, p.plateauEndMs = frames.findFirst(isOnPlateau).timeMs, frames.findLast(isOnPlateau).timeMs
+	lowestValue := before.min(read)
+	isWithdrawn, isOffPlateau := isBelow(lowestValue, separationLevel), isBelow(lowestValue, plateauLevel)
+	rise := before.slice(cmp.Or(before.findLast(isOffPlateau), peak).timeMs-maxRiseMs, p.peakMs)
+	fall := after.slice(p.peakMs, cmp.Or(after.findFirst(isWithdrawn), after.last()).timeMs+maxFallMs)
+	p.height = p.peakValue - rise.min(read)
 
-	rise := frames.slice(p.plateauStartMs-maxRiseMs, p.plateauStartMs)
-	baseBefore := rise.min(read)
-	p.height = p.peakValue - baseBefore
-
-	// The limb may rest further forward than the lowest point before the pulse, which can be a wind-up or a hanging arm.
-	fall := frames.slice(p.plateauEndMs, p.plateauEndMs+maxFallMs)
-	base := selectMiddle(baseBefore, fall.min(read), baseBefore+separationLevel*p.height)
-	p.startMs = rise.findLast(isAtRest(base)).timeMs
-	end := fall.findFirst(isAtRest(base))
+	// The limb may rest further out than its lowest point before the pulse, which can be a wind-up or a hanging arm.
+	base := selectMiddle(rise.min(read), fall.min(read), p.peakValue-separationLevel*p.height)
+	end := fall.findFirst(isBelow(base, restLevel))
 	p.hasReturned = end != nil
-	p.endMs = cmp.Or(end, fall[len(fall)-1]).timeMs
+	p.startMs = cmp.Or(rise.findLast(isBelow(base, restLevel)), peak).timeMs
+	p.endMs = cmp.Or(end, fall.last()).timeMs
+
+	movement := frames.slice(p.startMs, p.endMs)
+	isOnPlateau := func(f *frame) bool { return !isBelow(base, plateauLevel)(f) }
+	p.plateauStartMs = cmp.Or(movement.findFirst(isOnPlateau), peak).timeMs
+	p.plateauEndMs = cmp.Or(movement.findLast(isOnPlateau), peak).timeMs
 	return p
+}
+
+// mergePulses returns one pulse that spans two consecutive ones.
+func mergePulses(first, second pulse) pulse {
+	merged := first
+	if second.peakValue > first.peakValue {
+		merged = second
+	}
+	if min(first.peakValue, second.peakValue) >= plateauLevel*merged.peakValue {
+		merged.plateauStartMs, merged.plateauEndMs = first.plateauStartMs, second.plateauEndMs
+	}
+	merged.startMs, merged.endMs, merged.hasReturned = first.startMs, second.endMs, second.hasReturned
+	return merged
 }

@@ -6,8 +6,12 @@ import "gonum.org/v1/gonum/spatial/r2"
 // the model's labels. Limbs that really cross save almost none, so they are left alone.
 const swapCostPerSecond = 3.0
 
-// swapGroups are the joints whose left and right labels the model exchanges together.
-var swapGroups = [][]joint{{shoulder}, {elbow, wrist}, {hip}, {knee, ankle, heel, toe}}
+// swapGroups are the joints whose left and right labels the model exchanges together. It exchanges them all
+// when it takes a back for a chest.
+var swapGroups = [][]joint{
+	{shoulder, elbow, wrist, hip, knee, ankle, heel, toe},
+	{shoulder}, {elbow, wrist}, {hip}, {knee, ankle, heel, toe},
+}
 
 // repairSwaps undoes the model's short left-right swaps.
 func repairSwaps(frames window) {

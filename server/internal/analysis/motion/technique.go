@@ -4,6 +4,7 @@ package motion
 import (
 	"errors"
 	"fmt"
+	"maps"
 	"slices"
 )
 
@@ -41,11 +42,6 @@ const (
 	KindLongGuard     ActionKind = "long_guard"
 	KindLeanBack      ActionKind = "lean_back"
 )
-
-var actionKinds = []ActionKind{
-	KindStraightPunch, KindHook, KindUppercut, KindElbow, KindDownwardElbow, KindTeep, KindRoundKick,
-	KindKnee, KindCheck, KindStance, KindLongGuard, KindLeanBack,
-}
 
 // Side is the acting side of the body. The lead side has its ankle forward at setup.
 type Side string
@@ -90,7 +86,7 @@ func (technique Technique) Validate() error {
 }
 
 func (action Action) validate() error {
-	if err := validateOption("kind", action.Kind, actionKinds); err != nil {
+	if err := validateOption("kind", action.Kind, slices.Sorted(maps.Keys(kindDefinitions))); err != nil {
 		return err
 	}
 	if err := validateOption("side", action.Side, []Side{SideAny, SideLead, SideRear}); err != nil {

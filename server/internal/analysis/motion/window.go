@@ -16,7 +16,11 @@ func (w window) startMs() int {
 }
 
 func (w window) endMs() int {
-	return w[len(w)-1].timeMs
+	return w.last().timeMs
+}
+
+func (w window) last() *frame {
+	return w[len(w)-1]
 }
 
 // slice returns the frames from startMs to endMs inclusive, or the nearest frame when there is none.

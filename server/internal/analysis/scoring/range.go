@@ -3,6 +3,7 @@ package scoring
 import (
 	"errors"
 	"fmt"
+	"math"
 )
 
 // The scores at the three values of a Limit.
@@ -38,4 +39,34 @@ func (valueRange Range) validate() error {
 		return fmt.Errorf("low.ideal: inverted range, expected at most high.ideal=%g, value=%g", high.Ideal, low.Ideal)
 	}
 	return nil
+}
+
+// scoreValue returns the score of value from 0 to idealScore, and whether the high limit set it.
+func (valueRange Range) scoreValue(value float64) (score float64, isTooHigh bool) {
+	lowScore, highScore := valueRange.Low.scoreValue(value), valueRange.High.scoreValue(value)
+	return max(min(lowScore, highScore, idealScore), 0), highScore < lowScore
+}
+
+// scoreValue is linear on each side of Good, and unbounded. A nil limit never lowers a score.
+func (limit *Limit) scoreValue(value float64) float64 {
+	if limit == nil {
+		return math.Inf(1)
+	}
+	if progress := (value - limit.Good) / (limit.Ideal - limit.Good); progress >= 0 {
+		return goodScore + progress*(idealScore-goodScore)
+	}
+	return goodScore - (value-limit.Good)/(limit.Faulty-limit.Good)*(goodScore-faultyScore)
+}
+
+// calculateTargetBounds returns the good values to draw. An open side ends as far past Ideal as Good is before it.
+func (valueRange Range) calculateTargetBounds() (minValue, maxValue float64) {
+	low, high := valueRange.Low, valueRange.High
+	switch {
+	case low == nil:
+		return 2*high.Ideal - high.Good, high.Good
+	case high == nil:
+		return low.Good, 2*low.Ideal - low.Good
+	default:
+		return low.Good, high.Good
+	}
 }

@@ -1,3 +1,0 @@
-package motion
-
-func (s *sequence) detectHolds(movements []event) []event { return nil }
