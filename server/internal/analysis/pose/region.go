@@ -51,41 +51,6 @@ func (area region) projectPoint(x, y float64) r2.Vec {
 	return r2.Add(area.centre, r2.Add(r2.Scale(x-0.5, right), r2.Scale(y-0.5, area.down)))
 }
 
-// cropRegion samples area bilinearly into three planes (red, green, blue) of size × size values from blackValue to 1.
-// Whatever lies outside the frame is black.
-func cropRegion(frame video.Frame, area region, size int, blackValue float32) []float32 {
-	planes := make([]float32, 3*size*size)
-	cellSize := 1 / float64(size)
-	projectToPixels := func(x, y float64) r2.Vec { return r2.Scale(float64(frame.Height), area.projectPoint(x, y)) }
-	columnStep := r2.Sub(projectToPixels(cellSize, 0), projectToPixels(0, 0))
-	maxX, maxY := float64(frame.Width-1), float64(frame.Height-1)
-	valueScale := (1 - blackValue) / 255
-	rowStride := 3 * frame.Width
-
-	for row := range size {
-		// Pixel centres lie at half-integer coordinates.
-		rowStart := r2.Sub(projectToPixels(cellSize/2, (float64(row)+0.5)*cellSize), r2.Vec{X: 0.5, Y: 0.5})
-		for column := range size {
-			index := row*size + column
-			x, y := rowStart.X+float64(column)*columnStep.X, rowStart.Y+float64(column)*columnStep.Y
-			if isInside := x >= 0 && x < maxX && y >= 0 && y < maxY; !isInside {
-				planes[index], planes[size*size+index], planes[2*size*size+index] = blackValue, blackValue, blackValue
-				continue
-			}
-			left, top := int(x), int(y)
-			weightX, weightY := float32(x-float64(left)), float32(y-float64(top))
-			upper := frame.Pixels[top*rowStride+3*left:][:6]
-			lower := frame.Pixels[(top+1)*rowStride+3*left:][:6]
-			for channel := range 3 {
-				upperValue := float32(upper[channel])*(1-weightX) + float32(upper[channel+3])*weightX
-				lowerValue := float32(lower[channel])*(1-weightX) + float32(lower[channel+3])*weightX
-				planes[channel*size*size+index] = blackValue + valueScale*(upperValue*(1-weightY)+lowerValue*weightY)
-			}
-		}
-	}
-	return planes
-}
-
 func measureDistance(a, b r2.Vec) float64 {
 	return r2.Norm(r2.Sub(a, b))
 }

@@ -18,8 +18,8 @@ type Frame struct {
 	// TimeMs is the frame's timestamp relative to the clip's first frame.
 	TimeMs        int
 	Width, Height int
-	// Pixels holds rows from the top, with 3 bytes per pixel: red, green, blue.
-	Pixels []byte
+	// Y, Cb and Cr are the planes of limited-range 4:2:0 video, row by row: Cb and Cr have half the width and height.
+	Y, Cb, Cr []byte
 }
 
 // DecodeFrames streams the clip's frames to handleFrame in time order, at about 30 fps at most. handleFrame may keep
@@ -31,7 +31,7 @@ func DecodeFrames(ctx context.Context, path string, info Info, handleFrame func(
 	// Raw video has no timestamps, so the metadata filter prints them to descriptor 3. It prints tagged frames only.
 	width := roundToEven(float64(frameHeight*info.Width) / float64(info.Height))
 	process := newCommand(ctx, "ffmpeg", append(buildFilterArguments(path,
-		fmt.Sprintf("scale=%d:%d:flags=area,format=yuv420p,scale,format=rgb24", width, frameHeight),
+		fmt.Sprintf("scale=%d:%d:flags=area:out_range=limited,format=yuv420p", width, frameHeight),
 		`settb=1/1000,metadata=add:key=selected:value=1,metadata=print:direct=1:file='pipe\:3'`,
 	), "-f", "rawvideo", "pipe:1"))
 	pixels, timestamps, err := startDecoder(process)
@@ -82,8 +82,8 @@ func readFrames(pixels, timestamps io.Reader, width int, handleFrame func(Frame)
 		if _, err := fmt.Sscanf(lines.Text(), "frame:%d pts:%d", &frameIndex, &timeMs); err != nil {
 			continue // the tag's own line
 		}
-		frame := Frame{TimeMs: timeMs, Width: width, Height: frameHeight, Pixels: make([]byte, 3*width*frameHeight)}
-		if _, err := io.ReadFull(pixels, frame.Pixels); err != nil {
+		frame, err := readFrame(pixels, timeMs, width)
+		if err != nil {
 			break
 		}
 		if err := handleFrame(frame); err != nil {
@@ -92,6 +92,17 @@ func readFrames(pixels, timestamps io.Reader, width int, handleFrame func(Frame)
 		frameCount++
 	}
 	return frameCount, nil
+}
+
+func readFrame(pixels io.Reader, timeMs, width int) (Frame, error) {
+	lumaSize := width * frameHeight
+	chromaSize := lumaSize / 4
+	planes := make([]byte, lumaSize+2*chromaSize)
+	_, err := io.ReadFull(pixels, planes)
+	return Frame{
+		TimeMs: timeMs, Width: width, Height: frameHeight,
+		Y: planes[:lumaSize], Cb: planes[lumaSize:][:chromaSize], Cr: planes[lumaSize+chromaSize:],
+	}, err
 }
 
 // roundToEven returns the nearest even size, which 4:2:0 chroma subsampling needs.

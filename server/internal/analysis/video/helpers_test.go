@@ -1,6 +1,8 @@
 package video_test
 
 import (
+	"math"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -46,9 +48,10 @@ func measurePictureDifference(t *testing.T, expectedPath, actualPath string) flo
 	expected, _ := decodeClip(t, expectedPath)
 	actual, _ := decodeClip(t, actualPath)
 	require.Equal(t, expected.Width, actual.Width)
-	differenceSum := 0
-	for index, value := range expected.Pixels {
-		differenceSum += int(max(value, actual.Pixels[index]) - min(value, actual.Pixels[index]))
+	expectedValues, actualValues := slices.Concat(expected.Y, expected.Cb, expected.Cr), slices.Concat(actual.Y, actual.Cb, actual.Cr)
+	differenceSum := 0.0
+	for index, value := range expectedValues {
+		differenceSum += math.Abs(float64(value) - float64(actualValues[index]))
 	}
-	return float64(differenceSum) / float64(len(expected.Pixels))
+	return differenceSum / float64(len(expectedValues))
 }
