@@ -25,6 +25,8 @@ const (
 	scalePointIndex = 34
 
 	minPersonProbability = 0.5
+	// minBodyConfidence rejects a skeleton that the model fits to part of a person, or to furniture, and calls a person.
+	minBodyConfidence = 0.48
 	// fullVisibilityConfidence is the heatmap confidence below which it caps a landmark's visibility. The model's own
 	// visibility stays high for a limb that it has lost, for example against a window.
 	fullVisibilityConfidence = 0.7
@@ -66,5 +68,5 @@ func (e *Estimator) estimateBody(frame video.Frame, area region) (estimate body,
 		estimate.visibilities[index] = min(visibility, confidence/fullVisibilityConfidence)
 		estimate.confidence += confidence / posetrack.LandmarkCount
 	}
-	return estimate, true, nil
+	return estimate, estimate.confidence >= minBodyConfidence, nil
 }
