@@ -76,6 +76,9 @@ func runServer(ctx context.Context, shouldReset bool) error {
 	if err := createTestLogins(ctx, api); err != nil {
 		return err
 	}
+	if err := seedHistory(ctx, platform, settings.ContentDirectory); err != nil {
+		return err
+	}
 	fmt.Printf("API:         http://localhost:%s\nMail:        %s\nTest logins: %s (new) and %s (trained), password %s\n",
 		settings.Listener.Port, settings.getMailDirectory(), newUserEmail, trainedUserEmail, testPassword)
 
