@@ -12,14 +12,17 @@ import { LessonStatusBadge } from './LessonStatusBadge';
 
 interface LessonRowProps {
   lesson: Lesson;
+  hasBestScore?: boolean;
   /** Drawn under the row, within its touch target. */
   children?: ReactNode;
 }
 
 /** A row of a ListCard that opens its lesson. */
-export function LessonRow({ lesson, children }: LessonRowProps) {
+export function LessonRow({ lesson, hasBestScore = true, children }: LessonRowProps) {
   const { attempts, bestScore } = lesson.progress;
-  const subtitle = [lesson.thaiName, attempts > 0 && `Best ${bestScore}`].filter(Boolean).join(' · ');
+  const subtitle = [lesson.thaiName, hasBestScore && attempts > 0 && `Best ${bestScore}`]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Touchable onPress={() => router.navigate(`/lesson/${lesson.id}`)} style={styles.touchTarget}>
       <View style={styles.row}>

@@ -45,27 +45,27 @@ function ClipTile({ label, clip }: { label: string; clip: CategoryClip }) {
       onPress={() => router.navigate(`/submission/${submissionId}`)}
       style={styles.tile}
     >
-      <SubmissionThumbnail submissionId={submissionId} thumbnailUrl={thumbnailUrl} style={styles.thumbnail} />
-      <Badge label={label} tone="onVideo" icon={Play} style={styles.label} />
-      <View style={styles.caption}>
-        <View style={styles.captionText}>
-          <Text variant="smallStrong">{lessonTitle}</Text>
-          <Text variant="small" color="textSecondary">
-            {formatShortDate(createdAt)}
-          </Text>
-        </View>
-        <Text variant="score">{score}</Text>
+      <View style={styles.picture}>
+        <SubmissionThumbnail
+          submissionId={submissionId}
+          thumbnailUrl={thumbnailUrl}
+          style={styles.thumbnail}
+        />
+        <Badge label={`${label} · ${score}`} tone="highlight" icon={Play} style={styles.label} />
       </View>
+      <Text variant="smallStrong">{lessonTitle}</Text>
+      <Text variant="small" color="textSecondary">
+        {formatShortDate(createdAt)}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.cardGap },
-  tile: { flex: 1, gap: 8 },
+  tile: { flex: 1 },
+  picture: { marginBottom: 8 },
   thumbnail: { width: '100%', height: 160 },
-  label: { position: 'absolute', top: 6, left: 6 },
-  caption: { flexDirection: 'row', gap: 6 },
-  captionText: { flex: 1 },
+  label: { position: 'absolute', bottom: 6, left: 6 },
   comment: { gap: 2 },
 });

@@ -28,11 +28,7 @@ export function FighterCard({ profile }: { profile: UserProfile }) {
   const accentColor = useRankAccentColor(rank);
 
   return (
-    <RankBackdrop
-      rank={rank}
-      center={{ left: '77%', top: 104 }}
-      style={[styles.card, { borderColor: accentColor }]}
-    >
+    <RankBackdrop rank={rank} center={{ x: 80, y: 27 }} style={[styles.card, { borderColor: accentColor }]}>
       <View style={styles.portrait}>
         <Image
           aria-hidden
@@ -42,15 +38,23 @@ export function FighterCard({ profile }: { profile: UserProfile }) {
           style={styles.figure}
         />
         <Touchable
+          aria-label={rank.name}
           accessibilityHint="Shows every rank"
           onPress={() => router.navigate('/ranks')}
           style={styles.rank}
         >
           <Armband color={rank.color} size={40} />
-          <Text variant="smallStrong" color="onDark" maxFontSizeMultiplier={1.3} style={styles.rankName}>
-            {rank.name}
-          </Text>
-          <Icon icon={ChevronRight} color="onDarkSecondary" size={16} />
+          <View style={styles.rankText}>
+            <View style={styles.rankLink}>
+              <Text variant="overline" color="gold" maxFontSizeMultiplier={1.3}>
+                Rank
+              </Text>
+              <Icon icon={ChevronRight} color="gold" size={14} />
+            </View>
+            <Text variant="smallStrong" color="onDark" maxFontSizeMultiplier={1.3}>
+              {rank.name}
+            </Text>
+          </View>
         </Touchable>
         <View style={styles.identity}>
           <Text
@@ -96,7 +100,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  rankName: { flexShrink: 1, marginLeft: 8 },
+  rankText: { flexShrink: 1, marginLeft: 8 },
+  rankLink: { flexDirection: 'row', alignItems: 'center' },
   identity: { width: '56%', gap: 2 },
   levelProgress: { width: '54%', gap: 6 },
   statistics: {

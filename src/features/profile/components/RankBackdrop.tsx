@@ -1,19 +1,19 @@
 import { useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import type { Rank } from '@/infrastructure/http/api.gen';
 import { useColors } from '@/theme';
 
 import { useRankAccentColor } from './useRankAccentColor';
 
-const LIGHT_RADIUS = 280;
+const LIGHT_RADIUS = 80;
 const RAYS_PER_LEVEL = 4;
 
 function buildRayPath(rayCount: number): string {
   function formatEdgePoint(rayOffset: number): string {
     const angle = (2 * Math.PI * rayOffset) / rayCount;
-    return `${Math.round(LIGHT_RADIUS * Math.sin(angle))} ${Math.round(LIGHT_RADIUS * Math.cos(angle))}`;
+    return `${(LIGHT_RADIUS * Math.sin(angle)).toFixed(1)} ${(LIGHT_RADIUS * Math.cos(angle)).toFixed(1)}`;
   }
   return Array.from(
     { length: rayCount },
@@ -23,8 +23,8 @@ function buildRayPath(rayCount: number): string {
 
 interface RankBackdropProps extends ViewProps {
   rank: Rank;
-  /** The centre of the light. */
-  center: { left: `${number}%`; top: number };
+  /** The centre of the light, in percent of the surface's longer side. */
+  center: { x: number; y: number };
 }
 
 /** A dark surface lit in the rank's colour. Each rank adds rays to the light. */
@@ -35,12 +35,8 @@ export function RankBackdrop({ rank, center, style, children }: RankBackdropProp
   const rayId = useId();
   return (
     <View style={[styles.surface, { backgroundColor: colors.videoBackdrop }, style]}>
-      <View aria-hidden style={[styles.light, center]}>
-        <Svg
-          width={2 * LIGHT_RADIUS}
-          height={2 * LIGHT_RADIUS}
-          viewBox={`${-LIGHT_RADIUS} ${-LIGHT_RADIUS} ${2 * LIGHT_RADIUS} ${2 * LIGHT_RADIUS}`}
-        >
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMin slice">
           <Defs>
             <RadialGradient id={glowId}>
               <Stop offset={0} stopColor={accentColor} stopOpacity={0.55} />
@@ -52,10 +48,12 @@ export function RankBackdrop({ rank, center, style, children }: RankBackdropProp
               <Stop offset={0.75} stopColor={accentColor} stopOpacity={0} />
             </RadialGradient>
           </Defs>
-          <Circle r={LIGHT_RADIUS} fill={`url(#${glowId})`} />
-          {rank.minLevel > 1 && (
-            <Path d={buildRayPath((rank.minLevel - 1) * RAYS_PER_LEVEL)} fill={`url(#${rayId})`} />
-          )}
+          <G transform={`translate(${center.x} ${center.y})`}>
+            <Circle r={LIGHT_RADIUS} fill={`url(#${glowId})`} />
+            {rank.minLevel > 1 && (
+              <Path d={buildRayPath((rank.minLevel - 1) * RAYS_PER_LEVEL)} fill={`url(#${rayId})`} />
+            )}
+          </G>
         </Svg>
       </View>
       {children}
@@ -65,5 +63,4 @@ export function RankBackdrop({ rank, center, style, children }: RankBackdropProp
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden' },
-  light: { position: 'absolute', marginLeft: -LIGHT_RADIUS, marginTop: -LIGHT_RADIUS, pointerEvents: 'none' },
 });

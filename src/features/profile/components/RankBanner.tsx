@@ -15,7 +15,7 @@ const ARMBAND_SIZE = 132;
 export function RankBanner({ profile: { rank, totalXp }, ranks }: { profile: UserProfile; ranks: Rank[] }) {
   const nextRank = ranks.find(({ minLevel }) => minLevel > rank.minLevel);
   return (
-    <RankBackdrop rank={rank} center={{ left: '50%', top: 84 }} style={styles.banner}>
+    <RankBackdrop rank={rank} center={{ x: 50, y: 26 }} style={styles.banner}>
       <Armband color={rank.color} size={ARMBAND_SIZE} />
       <View>
         <Text role="heading" variant="display" color="onDark" align="center">

@@ -83,7 +83,7 @@ export function TrendChart({ points }: { points: TrendPoint[] }) {
 
 function describeSelection({ resultCount }: TrendPoint, pointCount: number): string {
   if (pointCount === 1) return 'One more clip starts your trend.';
-  return resultCount > 1 ? `This point averages ${resultCount} clips.` : 'Touch a point to see its score.';
+  return resultCount > 1 ? `Average of ${resultCount} clips.` : 'Touch any point.';
 }
 
 const styles = StyleSheet.create({

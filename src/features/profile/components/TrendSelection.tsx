@@ -24,7 +24,7 @@ export function TrendSelection({ point, chartWidth, onPress }: TrendSelectionPro
       <View style={[styles.marker, { left: point.x - MARKER_SIZE / 2, top: point.y - MARKER_SIZE / 2 }]} />
       {/* The spacers keep the label above the point and inside the chart, whatever its width. */}
       <View aria-hidden style={styles.labelRow}>
-        <View style={{ flex: point.x }} />
+        <View style={{ flex: point.x - CHART_PADDING.left }} />
         <Touchable onPress={onPress} style={styles.touchTarget}>
           <View style={styles.label}>
             <Text variant="smallStrong" color="canvas" maxFontSizeMultiplier={1.3}>
@@ -32,7 +32,7 @@ export function TrendSelection({ point, chartWidth, onPress }: TrendSelectionPro
             </Text>
           </View>
         </Touchable>
-        <View style={{ flex: chartWidth - point.x }} />
+        <View style={{ flex: chartWidth - CHART_PADDING.right - point.x }} />
       </View>
     </>
   );
@@ -57,7 +57,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryText,
     pointerEvents: 'none',
   },
-  labelRow: { position: 'absolute', top: 0, left: 0, right: 0, flexDirection: 'row' },
+  labelRow: {
+    position: 'absolute',
+    top: 0,
+    left: CHART_PADDING.left - radii.input,
+    right: CHART_PADDING.right - radii.input,
+    flexDirection: 'row',
+  },
   touchTarget: { height: CHART_PADDING.top, justifyContent: 'center' },
   label: {
     paddingHorizontal: 10,

@@ -14,7 +14,7 @@ import { useCardContentWidth } from './useCardContentWidth';
 const MAX_RING_SIZE = 56;
 
 export function WeaponsCard({ weapons }: { weapons: WeaponMastery[] }) {
-  const ringSize = Math.min(MAX_RING_SIZE, useCardContentWidth() / weapons.length - 4);
+  const ringSize = Math.min(MAX_RING_SIZE, useCardContentWidth() / weapons.length - 6);
   return (
     <Card>
       <SectionHeader title="Your weapons" variant="title" />
@@ -48,6 +48,6 @@ export function WeaponsCard({ weapons }: { weapons: WeaponMastery[] }) {
 }
 
 const styles = StyleSheet.create({
-  weapons: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginHorizontal: -6 },
-  weapon: { flexGrow: 1, alignItems: 'center', gap: 4 },
+  weapons: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginHorizontal: -9 },
+  weapon: { minWidth: 52, flexGrow: 1, alignItems: 'center', gap: 4 },
 });

@@ -2,12 +2,12 @@ import type { Lesson, LessonStatus } from '@/infrastructure/http/api.gen';
 
 const STATUS_ORDER: LessonStatus[] = ['available', 'passed', 'locked'];
 
-/** Returns unpassed lessons first, then passed ones by lowest best score, then locked ones in unlock order. */
+/** Returns available, passed and then locked lessons: passed ones by best score, the rest in unlock order. */
 export function sortByTrainingPriority(lessons: Lesson[]): Lesson[] {
   return [...lessons].sort(
     (first, second) =>
       STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
-      first.progress.bestScore - second.progress.bestScore ||
+      (first.status === 'passed' ? first.progress.bestScore - second.progress.bestScore : 0) ||
       first.requiredXp - second.requiredXp,
   );
 }

@@ -36,7 +36,7 @@ export function WeaponScreen() {
             <WeaponBanner lessons={lessons} />
             <ListCard>
               {lessons.map((lesson) => (
-                <LessonRow key={lesson.id} lesson={lesson}>
+                <LessonRow key={lesson.id} lesson={lesson} hasBestScore={false}>
                   {lesson.progress.attempts > 0 && <LessonStatistics progress={lesson.progress} />}
                 </LessonRow>
               ))}
