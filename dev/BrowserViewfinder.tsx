@@ -47,7 +47,7 @@ export function BrowserViewfinder({ ref, onReady, onError }: ViewfinderProps) {
       playsInline
       onCanPlay={onReady}
       onError={onError}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+      style={{ position: 'absolute', top: '7%', left: '5%', width: '90%', height: '78%' }}
     />
   );
 }

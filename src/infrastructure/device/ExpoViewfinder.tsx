@@ -19,10 +19,11 @@ const UPRIGHT_ROTATIONS: Record<CameraOrientation, UprightRotation> = {
 function useAndroidScreenOrientation(orientation: 'all' | 'landscape' | 'portrait_up'): void {
   const navigation = useNavigation();
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    navigation.setOptions({ orientation });
-    return () => navigation.setOptions({ orientation: 'portrait_up' });
+    if (Platform.OS === 'android') navigation.setOptions({ orientation });
   }, [navigation, orientation]);
+  useEffect(() => {
+    if (Platform.OS === 'android') return () => navigation.setOptions({ orientation: 'portrait_up' });
+  }, [navigation]);
 }
 
 /**

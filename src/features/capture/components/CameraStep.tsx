@@ -69,7 +69,9 @@ export function CameraStep({ lesson, stance, onClip, onError, onClose }: CameraS
                   onPress={onClose}
                   style={styles.toolbarButton}
                 />
-                {!isLandscape && <Badge tone="onVideo" label={lesson.title} style={styles.title} />}
+                {!isLandscape && !isRunning && (
+                  <Badge tone="onVideo" label={lesson.title} style={styles.title} />
+                )}
                 <View style={styles.toolbarSlot}>
                   {!isRunning && (
                     <IconButton
@@ -82,7 +84,11 @@ export function CameraStep({ lesson, stance, onClip, onError, onClose }: CameraS
                   )}
                 </View>
               </View>
-              <RecordingStatus phase={phase} hint={describeCameraSide(lesson.cameraSide, stance)} />
+              <RecordingStatus
+                phase={phase}
+                hint={describeCameraSide(lesson.cameraSide, stance)}
+                isLandscape={isLandscape}
+              />
               <View style={[styles.controls, barDirection]}>
                 <RecordingControls
                   isCameraReady={isCameraReady}

@@ -67,7 +67,7 @@ export function PreviewStep({ lesson, clip, source, onRetake, onDiscard }: Previ
     >
       <ClipPlayer clip={clip} />
       <Text color="textSecondary" align="center">
-        Side-on, and head to toe in frame for every rep? Then it’s ready for a verdict.
+        Check that you’re side-on, and in frame from head to toe for every rep.
       </Text>
       <ConfirmationSheet
         isOpen={isConfirmingDiscard}

@@ -60,6 +60,10 @@ export function uploadFile({
       retryDelays: null,
       storeFingerprintForResuming: false,
       fileReader: { openFile: async () => createFileSource(file, sizeBytes) },
+      onBeforeRequest: () => {
+        // tus forgets an abort that arrives before its first request.
+        if (signal.aborted) throw new Error(`upload aborted: uploadUrl=${uploadUrl}`);
+      },
       onProgress: (sentBytes) => {
         clearTimeout(stallTimer);
         stallTimer = setTimeout(interruptUpload, STALL_TIMEOUT_MS);

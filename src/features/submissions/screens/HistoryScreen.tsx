@@ -54,8 +54,11 @@ export function HistoryScreen() {
     />
   );
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) void query.fetchNextPage();
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isError) return;
+    // The query runs one fetch at a time, so a refetch of the loaded pages finishes first.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
