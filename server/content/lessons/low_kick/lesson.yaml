@@ -66,7 +66,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: ankle_height, limb: strike, phase: peak }
     range:
-      low: { faulty: -0.9, good: -0.65, ideal: -0.4 }
+      low: { faulty: -0.75, good: -0.55, ideal: -0.36 }
       high: { ideal: -0.18, good: 0, faulty: 0.3 }
     wording:
       target: Thigh height

@@ -1,0 +1,90 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"path/filepath"
+	"slices"
+
+	"mongkon/server/internal/analysis"
+	"mongkon/server/internal/analysis/clipvariant"
+	"mongkon/server/internal/analysis/posetrack"
+	"mongkon/server/internal/analysis/scoring"
+	"mongkon/server/internal/analysis/video"
+	"mongkon/server/internal/catalog"
+)
+
+const maxVariantScoreDifference = 5
+
+// variantReport compares each clipvariant of a clip with the clip itself.
+type variantReport struct {
+	sameVerdicts, similarScores tally
+}
+
+func (r *variantReport) buildRows() []row {
+	return []row{
+		r.sameVerdicts.buildRow("Variants of a clip that get its verdict", "95%"),
+		r.similarScores.buildRow("Variants that score within 5 points of it", "95%"),
+	}
+}
+
+// addSample skips a pose track, and a clip that gets no verdict. A variant without a verdict misses both measures.
+func (r *variantReport) addSample(
+	ctx context.Context, analyser *analysis.Analyser, s sample, lessons []catalog.Lesson, cacheDirectory string,
+) error {
+	rubric, expected, hasVerdict := findFirstVerdict(s, lessons)
+	if filepath.Ext(s.path) == ".json" || !hasVerdict {
+		return nil
+	}
+	info, err := video.ProbeClip(ctx, s.path)
+	if err != nil {
+		return err
+	}
+	for _, variant := range clipvariant.ListVariants(info.Duration) {
+		track, err := loadVariantTrack(ctx, analyser, s.path, variant, cacheDirectory)
+		if err != nil {
+			return err
+		}
+		actual, rejection := scoring.ScoreTrack(track, rubric, nil)
+		description := fmt.Sprintf("%s %s: expected %s %d, actual %s %d, rejection %v", filepath.Base(s.path), variant.Name,
+			expected.Verdict, expected.OverallScore, actual.Verdict, actual.OverallScore, rejection)
+		scoreDifference := max(actual.OverallScore-expected.OverallScore, expected.OverallScore-actual.OverallScore)
+		r.sameVerdicts.add(rejection == nil && actual.Verdict == expected.Verdict, "%s", description)
+		r.similarScores.add(rejection == nil && scoreDifference <= maxVariantScoreDifference, "%s", description)
+	}
+	return nil
+}
+
+// findFirstVerdict scores s on the first lesson of its technique that gives a verdict.
+func findFirstVerdict(s sample, lessons []catalog.Lesson) (rubric scoring.Rubric, result scoring.Result, isFound bool) {
+	for _, lesson := range lessons {
+		if !slices.Contains(s.technique.lessonIDs, lesson.ID) {
+			continue
+		}
+		if result, err := scoring.ScoreTrack(s.track, lesson.BuildRubric(), nil); err == nil {
+			return lesson.BuildRubric(), result, true
+		}
+	}
+	return scoring.Rubric{}, scoring.Result{}, false
+}
+
+// loadVariantTrack renders the variant only when cacheDirectory lacks its track.
+func loadVariantTrack(
+	ctx context.Context, analyser *analysis.Analyser, clipPath string, variant clipvariant.Variant, cacheDirectory string,
+) (posetrack.Track, error) {
+	temporaryDirectory, err := os.MkdirTemp("", "mongkon-variant-")
+	if err != nil {
+		return posetrack.Track{}, err
+	}
+	defer os.RemoveAll(temporaryDirectory)
+
+	fileName := filepath.Base(clipPath) + "." + variant.Name + ".mp4"
+	variantPath := filepath.Join(temporaryDirectory, fileName)
+	if _, err := os.Stat(filepath.Join(cacheDirectory, fileName+".json")); err != nil {
+		if err := variant.RenderClip(ctx, clipPath, variantPath); err != nil {
+			return posetrack.Track{}, err
+		}
+	}
+	return loadTrack(ctx, analyser, variantPath, cacheDirectory)
+}
