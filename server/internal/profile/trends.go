@@ -13,8 +13,8 @@ import (
 
 const (
 	maxTrendPointCount = 30
-	// maxStartingResultCount is the most results in a category's starting score.
-	maxStartingResultCount = 5
+	// maxEndpointResultCount is the most results that are averaged at the start or the end of a series.
+	maxEndpointResultCount = 5
 )
 
 // TrendPeriod is the time span of a trend, which ends now.
@@ -27,8 +27,7 @@ const (
 	PeriodAllTime     TrendPeriod = "all_time"
 )
 
-// Trend is a category's score over a period. Change is the last point's score minus the first's, or nil with fewer
-// than two points.
+// Trend is a category's score over a period. Change is nil with fewer than two results.
 type Trend struct {
 	Category scoring.Category
 	Period   TrendPeriod
@@ -48,19 +47,35 @@ type TrendPoint struct {
 type scoreHistoryEntry struct {
 	SubmissionID uuid.UUID
 	RecordedAt   time.Time
-	Categories   categoryScores `gorm:"embedded"`
+	Categories   categoryScores
 }
 
 // scoreSeries holds one point for each result that scored a category, oldest first.
 type scoreSeries []TrendPoint
 
-// loadScoreHistory returns every result of the user, oldest first.
+// loadScoreHistory returns every result of the user, oldest first. It scans the rows itself, because GORM's
+// reflection would take most of the request's time for a long history.
 func loadScoreHistory(db *gorm.DB, userID uuid.UUID) ([]scoreHistoryEntry, error) {
-	var history []scoreHistoryEntry
-	if err := db.Model(&resultScores{}).Order("recorded_at, id").Find(&history, "user_id = ?", userID).Error; err != nil {
+	rows, err := db.Model(&resultScores{}).Where("user_id = ?", userID).Order("recorded_at, id").
+		Select("submission_id, recorded_at, stance_score, guard_score, rotation_score, balance_score, extension_score, recovery_score").
+		Rows()
+	if err != nil {
 		return nil, fmt.Errorf("load score history: userID=%s: %w", userID, err)
 	}
-	return history, nil
+	defer rows.Close()
+
+	var history []scoreHistoryEntry
+	for rows.Next() {
+		var entry scoreHistoryEntry
+		scores := &entry.Categories
+		err := rows.Scan(&entry.SubmissionID, &entry.RecordedAt, &scores.StanceScore, &scores.GuardScore,
+			&scores.RotationScore, &scores.BalanceScore, &scores.ExtensionScore, &scores.RecoveryScore)
+		if err != nil {
+			return nil, fmt.Errorf("scan score history: userID=%s: %w", userID, err)
+		}
+		history = append(history, entry)
+	}
+	return history, rows.Err()
 }
 
 func buildScoreSeries(history []scoreHistoryEntry, category scoring.Category) scoreSeries {
@@ -73,9 +88,24 @@ func buildScoreSeries(history []scoreHistoryEntry, category scoring.Category) sc
 	return series
 }
 
-// calculateStartingScore averages the first results, and at most half of the series. It is nil for a single result.
+// countEndpointResults returns the number of results that represent each end of the series. The ends never overlap.
+func (series scoreSeries) countEndpointResults() int {
+	return min(len(series)/2, maxEndpointResultCount)
+}
+
+// calculateStartingScore returns nil until a later result exists to compare with.
 func (series scoreSeries) calculateStartingScore() *int {
-	return calculateOptionalAverage(series[:min(len(series)/2, maxStartingResultCount)].listScores())
+	return calculateOptionalAverage(series[:series.countEndpointResults()].listScores())
+}
+
+// calculateChange compares averages of both ends, so that one poor clip cannot reverse a long trend.
+func (series scoreSeries) calculateChange() *int {
+	startingScore := series.calculateStartingScore()
+	if startingScore == nil {
+		return nil
+	}
+	latestResults := series[len(series)-series.countEndpointResults():]
+	return new(calculateAverage(latestResults.listScores()) - *startingScore)
 }
 
 func (series scoreSeries) buildTrends(category scoring.Category, now time.Time) []Trend {
@@ -96,16 +126,13 @@ func (series scoreSeries) selectSince(startTime time.Time) scoreSeries {
 // buildTrend splits the series into at most maxTrendPointCount groups whose sizes differ by at most one.
 func (series scoreSeries) buildTrend(category scoring.Category, period TrendPeriod) Trend {
 	pointCount := min(len(series), maxTrendPointCount)
-	trend := Trend{Category: category, Period: period}
+	trend := Trend{Category: category, Period: period, Change: series.calculateChange()}
 	for index := range pointCount {
 		group := series[index*len(series)/pointCount : (index+1)*len(series)/pointCount]
 		point := group[len(group)-1]
 		point.Score = calculateAverage(group.listScores())
 		point.ResultCount = len(group)
 		trend.Points = append(trend.Points, point)
-	}
-	if pointCount > 1 {
-		trend.Change = new(trend.Points[pointCount-1].Score - trend.Points[0].Score)
 	}
 	return trend
 }

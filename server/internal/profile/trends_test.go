@@ -62,8 +62,14 @@ func TestTrendHoldsOnlyResultsOfItsPeriod(t *testing.T) {
 	assert.Equal(t, map[TrendPeriod]int{PeriodFourWeeks: 28, PeriodThreeMonths: 92, PeriodAllTime: 200}, actual)
 }
 
-func TestTrendChangeIsLastPointMinusFirst(t *testing.T) {
+func TestChangeOfShortTrendIsLastScoreMinusFirst(t *testing.T) {
 	assert.Equal(t, new(-8), buildDailySeries(70, 90, 62).buildTrend(guard, PeriodAllTime).Change)
+}
+
+func TestOnePoorResultDoesNotReverseLongTrend(t *testing.T) {
+	series := buildDailySeries(60, 60, 60, 60, 60, 75, 90, 90, 90, 90, 40)
+
+	assert.Equal(t, new(20), series.buildTrend(guard, PeriodAllTime).Change)
 }
 
 func TestSingleResultHasNoTrendChange(t *testing.T) {
