@@ -19,8 +19,8 @@ const maxScoreDifference = 5
 var (
 	analyser *analysis.Analyser
 	jabPath  = testclip.GetReferencePath("jab")
-	// referenceOutcomes caches analyseReference by lesson id.
-	referenceOutcomes = map[string]analysis.Outcome{}
+	// referenceOutcome caches analyseReference.
+	referenceOutcome *analysis.Outcome
 )
 
 func TestMain(m *testing.M) {
@@ -49,19 +49,19 @@ func analyseClip(t testing.TB, lessonID, clipPath string) analysis.Outcome {
 	return outcome
 }
 
-func analyseReference(t *testing.T, lessonID string) analysis.Outcome {
+func analyseReference(t *testing.T) analysis.Outcome {
 	t.Helper()
-	if _, isCached := referenceOutcomes[lessonID]; !isCached {
-		referenceOutcomes[lessonID] = analyseClip(t, lessonID, testclip.GetReferencePath(lessonID))
+	if referenceOutcome == nil {
+		referenceOutcome = new(analyseClip(t, "jab", jabPath))
 	}
-	require.Nil(t, referenceOutcomes[lessonID].Rejection)
-	return referenceOutcomes[lessonID]
+	require.Nil(t, referenceOutcome.Rejection)
+	return *referenceOutcome
 }
 
-// assertReferenceVerdict checks that actual has the verdict, and nearly the score, of the lesson's reference clip.
-func assertReferenceVerdict(t *testing.T, lessonID string, actual analysis.Outcome) {
+// assertReferenceVerdict checks that actual has the verdict, and nearly the score, of the reference jab.
+func assertReferenceVerdict(t *testing.T, actual analysis.Outcome) {
 	t.Helper()
-	expected := analyseReference(t, lessonID).Result
+	expected := analyseReference(t).Result
 	require.Nil(t, actual.Rejection)
 	assert.Equal(t, expected.Verdict, actual.Result.Verdict)
 	assert.InDelta(t, expected.OverallScore, actual.Result.OverallScore, maxScoreDifference)

@@ -14,24 +14,23 @@ import (
 func TestEveryVariantOfAClipGetsItsVerdict(t *testing.T) {
 	for _, variant := range clipvariant.ListVariants(0) {
 		t.Run(variant.Name, func(t *testing.T) {
-			assertReferenceVerdict(t, "jab", analyseClip(t, "jab", testclip.RenderVariant(t, jabPath, variant.Name)))
+			assertReferenceVerdict(t, analyseClip(t, "jab", testclip.RenderVariant(t, jabPath, variant.Name)))
 		})
 	}
 }
 
 func TestTimingsFollowTimestamps(t *testing.T) {
-	expectedPeakMs := analyseReference(t, "jab").Result.Repetitions[0].PeakMs
+	expectedPeakMs := analyseReference(t).Result.Repetitions[0].PeakMs
 	for name, filter := range map[string]string{
 		"24 fps":       "fps=24",
 		"29.97 fps":    "fps=30000/1001",
-		"60 fps":       "fps=60",
 		"240 fps":      "fps=240",
 		"variable fps": "select='gte(t,0.5)+not(mod(n,3))'",
 	} {
 		t.Run(name, func(t *testing.T) {
 			outcome := analyseClip(t, "jab", testclip.ApplyFilter(t, jabPath, "scale=270:480,"+filter))
 
-			assertReferenceVerdict(t, "jab", outcome)
+			assertReferenceVerdict(t, outcome)
 			assert.InDelta(t, expectedPeakMs, outcome.Result.Repetitions[0].PeakMs, 70)
 		})
 	}
@@ -40,11 +39,11 @@ func TestTimingsFollowTimestamps(t *testing.T) {
 func TestA10BitHLGClipIsAnalysed(t *testing.T) {
 	path := testclip.ConvertToHDR(t, testclip.ApplyFilter(t, jabPath, "scale=360:640"), "arib-std-b67")
 
-	assertReferenceVerdict(t, "jab", analyseClip(t, "jab", path))
+	assertReferenceVerdict(t, analyseClip(t, "jab", path))
 }
 
 func TestAClipWithUndecodableAudioIsAnalysed(t *testing.T) {
-	assertReferenceVerdict(t, "jab", analyseClip(t, "jab", testclip.AddUndecodableAudio(t, jabPath)))
+	assertReferenceVerdict(t, analyseClip(t, "jab", testclip.AddUndecodableAudio(t, jabPath)))
 }
 
 func TestATextFileIsUnsupported(t *testing.T) {

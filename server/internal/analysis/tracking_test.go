@@ -28,21 +28,21 @@ const (
 )
 
 func TestTheReferenceJabPassesWithOneRepetition(t *testing.T) {
-	result := analyseReference(t, "jab").Result
+	result := analyseReference(t).Result
 
 	assert.Equal(t, scoring.VerdictPass, result.Verdict)
 	assert.Len(t, result.Repetitions, 1)
 }
 
 func TestTheOutcomeDoesNotDependOnTheCoreCount(t *testing.T) {
-	expected := analyseReference(t, "jab")
+	expected := analyseReference(t)
 	defer runtime.GOMAXPROCS(runtime.GOMAXPROCS(1))
 
 	assert.Equal(t, expected, analyseClip(t, "jab", jabPath))
 }
 
 func TestAMirroredClipGivesAMirroredTrack(t *testing.T) {
-	original := analyseReference(t, "jab").Track
+	original := analyseReference(t).Track
 
 	mirrored := analyseClip(t, "jab", testclip.ApplyFilter(t, jabPath, "hflip")).Track
 
@@ -57,12 +57,12 @@ func TestAMirroredClipGivesAMirroredTrack(t *testing.T) {
 }
 
 func TestTheStrikerIsTrackedThroughoutBesideASecondPerson(t *testing.T) {
-	reference := analyseReference(t, "jab").Track
+	reference := analyseReference(t).Track
 	for name, position := range map[string]string{"pad holder": "730", "passer-by": "'-200+160*t'"} {
 		t.Run(name, func(t *testing.T) {
 			outcome := analyseClip(t, "jab", testclip.ApplyFilter(t, jabPath, secondPersonFilter+position))
 
-			assertReferenceVerdict(t, "jab", outcome)
+			assertReferenceVerdict(t, outcome)
 			assert.Equal(t, len(reference.Frames), len(outcome.Track.Frames))
 			for _, frame := range outcome.Track.Frames {
 				require.InDelta(t, 0.5, frame.Landmarks[posetrack.LeftHip].X, 0.1, "timeMs=%d", frame.TimeMs)
@@ -74,14 +74,14 @@ func TestTheStrikerIsTrackedThroughoutBesideASecondPerson(t *testing.T) {
 func TestTheStrikerIsFoundAgainAfterAPasserByCoversThem(t *testing.T) {
 	path := testclip.ApplyFilter(t, jabPath, "tpad=start_mode=clone:start_duration=2,"+secondPersonFilter+"'500*t'")
 
-	assertReferenceVerdict(t, "jab", analyseClip(t, "jab", path))
+	assertReferenceVerdict(t, analyseClip(t, "jab", path))
 }
 
 func TestTheRepetitionIsFoundWhenTheFaceIsCoveredAtFirst(t *testing.T) {
 	path := testclip.ApplyFilter(t, jabPath,
 		"tpad=start_mode=clone:start_duration=1,drawbox=height=0.45*ih:color=red:thickness=fill:enable='lt(t,1)'")
 
-	assertReferenceVerdict(t, "jab", analyseClip(t, "jab", path))
+	assertReferenceVerdict(t, analyseClip(t, "jab", path))
 }
 
 func TestBadFramingGivesNoPose(t *testing.T) {

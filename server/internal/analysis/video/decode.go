@@ -82,8 +82,8 @@ func readFrames(pixels, timestamps io.Reader, width int, handleFrame func(Frame)
 		if _, err := fmt.Sscanf(lines.Text(), "frame:%d pts:%d", &frameIndex, &timeMs); err != nil {
 			continue // the tag's own line
 		}
-		frame, err := readFrame(pixels, timeMs, width)
-		if err != nil {
+		frame, isComplete := readFrame(pixels, timeMs, width)
+		if !isComplete {
 			break
 		}
 		if err := handleFrame(frame); err != nil {
@@ -94,7 +94,7 @@ func readFrames(pixels, timestamps io.Reader, width int, handleFrame func(Frame)
 	return frameCount, nil
 }
 
-func readFrame(pixels io.Reader, timeMs, width int) (Frame, error) {
+func readFrame(pixels io.Reader, timeMs, width int) (frame Frame, isComplete bool) {
 	lumaSize := width * frameHeight
 	chromaSize := lumaSize / 4
 	planes := make([]byte, lumaSize+2*chromaSize)
@@ -102,7 +102,7 @@ func readFrame(pixels io.Reader, timeMs, width int) (Frame, error) {
 	return Frame{
 		TimeMs: timeMs, Width: width, Height: frameHeight,
 		Y: planes[:lumaSize], Cb: planes[lumaSize:][:chromaSize], Cr: planes[lumaSize+chromaSize:],
-	}, err
+	}, err == nil
 }
 
 // roundToEven returns the nearest even size, which 4:2:0 chroma subsampling needs.
