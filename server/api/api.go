@@ -1,11 +1,19 @@
 // Package api holds the OpenAPI document and the Gin server interface generated from it.
 package api
 
-import _ "embed"
+import (
+	_ "embed"
+	"sync"
+
+	"github.com/getkin/kin-openapi/openapi3"
+)
 
 //go:generate go tool oapi-codegen -config oapi-codegen.yaml openapi.yaml
 
-// Document is the content of openapi.yaml.
-//
 //go:embed openapi.yaml
-var Document []byte
+var documentSource []byte
+
+// GetDocument returns the parsed openapi.yaml. Callers share it and must not modify it.
+var GetDocument = sync.OnceValues(func() (*openapi3.T, error) {
+	return openapi3.NewLoader().LoadFromData(documentSource)
+})

@@ -281,7 +281,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /uploads/{id}:
-    description: A submission's `uploadUrl`. It speaks tus 1.0.0.
+    description: A submission's `uploadUrl`. It speaks tus 1.0.0, without extensions.
     parameters:
       - $ref: '#/components/parameters/SubmissionId'
     head:
@@ -595,7 +595,12 @@ components:
         category: { $ref: '#/components/schemas/CriterionCategory' }
         period: { $ref: '#/components/schemas/TrendPeriod' }
         points: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/TrendPoint' } }
-        change: { type: integer, nullable: true, description: Over the period. Null with fewer than two points. }
+        change:
+          type: integer
+          nullable: true
+          description: |
+            The mean of the period's last results minus that of its first, up to five each.
+            Null with fewer than two results.
     TrendPoint:
       type: object
       description: The mean of `resultCount` consecutive results. `submissionId` and `time` are the latest one's.

@@ -10,11 +10,15 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/redis/go-redis/v9"
 
+	"mongkon/server/internal/app"
 	"mongkon/server/internal/config"
 )
 
-// prepareServices checks that PostgreSQL and Redis answer and creates the database when it is missing.
+// prepareServices checks ffmpeg, PostgreSQL and Redis, and creates the database when it is missing.
 func prepareServices(ctx context.Context, settings devSettings, shouldReset bool) error {
+	if err := app.CheckVideoPrograms(); err != nil {
+		return err
+	}
 	if err := prepareDatabase(ctx, settings.Database.URL, shouldReset); err != nil {
 		// pgx reports each address that it tried on its own line.
 		cause := strings.Join(strings.Fields(err.Error()), " ")

@@ -7,7 +7,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -62,7 +61,7 @@ func (c *testClient) sendRoute(route string, submission api.Submission) testResp
 }
 
 func TestRouteAccessListsEveryDocumentedRoute(t *testing.T) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := api.GetDocument()
 	require.NoError(t, err)
 	var expected []string
 	for path, item := range document.Paths.Map() {

@@ -9,7 +9,6 @@ import (
 	"sync"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
@@ -130,7 +129,7 @@ func (r testResponse) requireError(expectedStatus int, expectedCode api.ErrorCod
 }
 
 var getDocumentRouter = sync.OnceValues(func() (routers.Router, error) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := api.GetDocument()
 	if err != nil {
 		return nil, err
 	}

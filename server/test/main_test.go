@@ -2,7 +2,6 @@
 package test
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"log"
@@ -49,7 +48,7 @@ func runTests(m *testing.M) (err error) {
 }
 
 func publishContent() (err error) {
-	if publishedContent, err = catalog.ReadContent(cmp.Or(os.Getenv("CONTENT_DIRECTORY"), "../content")); err != nil {
+	if publishedContent, err = catalog.ReadContent("../content"); err != nil {
 		return err
 	}
 	store, err := storage.OpenDirectory(storageDirectory)

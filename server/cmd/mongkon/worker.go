@@ -31,6 +31,9 @@ func runWorker(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	if err := app.CheckVideoPrograms(); err != nil {
+		return err
+	}
 	// The analyser is not closed: a task that exceeds the shutdown timeout uses it until the process exits.
 	analyser, err := analysis.NewAnalyser(analysis.Options{
 		ModelDirectory:     settings.ModelDirectory,

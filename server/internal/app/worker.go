@@ -10,13 +10,18 @@ import (
 	"mongkon/server/internal/submission"
 )
 
-// RunWorker analyses and transcodes clips until ctx ends, and then waits for the running tasks.
-func RunWorker(ctx context.Context, platform *Platform, settings config.Worker, analyser submission.Analyser) error {
+// CheckVideoPrograms returns an error when a program that the worker runs is not on PATH.
+func CheckVideoPrograms() error {
 	for _, program := range []string{"ffmpeg", "ffprobe"} {
 		if _, err := exec.LookPath(program); err != nil {
 			return fmt.Errorf("install ffmpeg: %w", err)
 		}
 	}
+	return nil
+}
+
+// RunWorker analyses and transcodes clips until ctx ends, and then waits for the running tasks.
+func RunWorker(ctx context.Context, platform *Platform, settings config.Worker, analyser submission.Analyser) error {
 	processor := &submission.Processor{
 		Dependencies:    platform.buildSubmissionDependencies(),
 		Analyser:        analyser,

@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"net/http"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
 
@@ -18,7 +17,7 @@ func init() {
 
 // NewHandler returns the handler of every route.
 func NewHandler(s *Server) (http.Handler, error) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := api.GetDocument()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
 	}

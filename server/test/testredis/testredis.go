@@ -26,14 +26,16 @@ func CreateNamespace(t testing.TB) config.Redis {
 	require.NoError(t, err)
 	t.Cleanup(func() {
 		const queueSetKey = "asynq:queues"
-		ctx, pattern := context.Background(), "*"+settings.Namespace+"*"
+		ctx := context.Background()
 		client := redis.NewClient(options)
 		defer client.Close()
-		for _, key := range client.Keys(ctx, pattern).Val() {
+		for _, key := range client.Keys(ctx, "*"+settings.Namespace+"*").Val() {
 			require.NoError(t, client.Del(ctx, key).Err())
 		}
-		for queues := client.SScan(ctx, queueSetKey, 0, pattern, 0).Iterator(); queues.Next(ctx); {
-			require.NoError(t, client.SRem(ctx, queueSetKey, queues.Val()).Err())
+		for _, queue := range client.SMembers(ctx, queueSetKey).Val() {
+			if strings.HasPrefix(queue, settings.Namespace) {
+				require.NoError(t, client.SRem(ctx, queueSetKey, queue).Err())
+			}
 		}
 	})
 	return settings
