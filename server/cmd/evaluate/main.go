@@ -9,9 +9,10 @@ import (
 )
 
 type options struct {
-	contentDirectory string
-	cacheDirectory   string
-	shouldListMisses bool
+	contentDirectory      string
+	cacheDirectory        string
+	shouldListMisses      bool
+	shouldCompareVariants bool
 }
 
 func main() {
@@ -28,6 +29,7 @@ func main() {
 	command.Flags().StringVar(&opts.contentDirectory, "content", "content", "directory of the lessons")
 	command.Flags().StringVar(&opts.cacheDirectory, "cache", "", "directory that keeps each clip's pose track between runs")
 	command.Flags().BoolVar(&opts.shouldListMisses, "misses", false, "list the misses of the tuning set")
+	command.Flags().BoolVar(&opts.shouldCompareVariants, "variants", false, "also render and track ten variants of each clip")
 	if err := command.Execute(); err != nil {
 		os.Exit(1)
 	}
@@ -58,6 +60,11 @@ func runEvaluation(command *cobra.Command, directory string, opts options) error
 			sampleReport = &heldOutReport
 		}
 		sampleReport.addSample(s, lessons)
+		if opts.shouldCompareVariants {
+			if err := sampleReport.variants.addSample(command.Context(), analyser, s, lessons, opts.cacheDirectory); err != nil {
+				return err
+			}
+		}
 	}
 	if opts.shouldListMisses {
 		tuningReport.printMisses(command.OutOrStdout())

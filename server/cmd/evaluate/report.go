@@ -34,6 +34,7 @@ type report struct {
 	repetitionScores                  []float64
 	caughtFaults                      [len(faults)]tally
 	otherFamilyRefusals               tally
+	variants                          variantReport
 }
 
 type row struct {
@@ -60,7 +61,8 @@ func (r *report) buildRows() []row {
 	for index, f := range faults {
 		rows = append(rows, r.caughtFaults[index].buildRow("Edited fault fails its criterion: "+f.name, "95%"))
 	}
-	return append(rows, r.otherFamilyRefusals.buildRow("Other movements that do not pass a strike lesson", "100%"))
+	rows = append(rows, r.otherFamilyRefusals.buildRow("Other movements that do not pass a strike lesson", "100%"))
+	return append(rows, r.variants.buildRows()...)
 }
 
 func (r *report) printMisses(output io.Writer) {

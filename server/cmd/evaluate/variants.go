@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
-	"slices"
 
 	"mongkon/server/internal/analysis"
 	"mongkon/server/internal/analysis/clipvariant"
@@ -33,8 +32,8 @@ func (r *variantReport) buildRows() []row {
 func (r *variantReport) addSample(
 	ctx context.Context, analyser *analysis.Analyser, s sample, lessons []catalog.Lesson, cacheDirectory string,
 ) error {
-	rubric, expected, hasVerdict := findFirstVerdict(s, lessons)
-	if filepath.Ext(s.path) == ".json" || !hasVerdict {
+	rubric, expected, _ := scoreOwnLesson(s, lessons)
+	if filepath.Ext(s.path) == ".json" || expected.Verdict == "" {
 		return nil
 	}
 	info, err := video.ProbeClip(ctx, s.path)
@@ -54,19 +53,6 @@ func (r *variantReport) addSample(
 		r.similarScores.add(rejection == nil && scoreDifference <= maxVariantScoreDifference, "%s", description)
 	}
 	return nil
-}
-
-// findFirstVerdict scores s on the first lesson of its technique that gives a verdict.
-func findFirstVerdict(s sample, lessons []catalog.Lesson) (rubric scoring.Rubric, result scoring.Result, isFound bool) {
-	for _, lesson := range lessons {
-		if !slices.Contains(s.technique.lessonIDs, lesson.ID) {
-			continue
-		}
-		if result, err := scoring.ScoreTrack(s.track, lesson.BuildRubric(), nil); err == nil {
-			return lesson.BuildRubric(), result, true
-		}
-	}
-	return scoring.Rubric{}, scoring.Result{}, false
 }
 
 // loadVariantTrack renders the variant only when cacheDirectory lacks its track.
