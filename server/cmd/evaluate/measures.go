@@ -13,7 +13,10 @@ import (
 )
 
 // A single repetition is cut from its track with this much time before and after it.
-const excerptLeadInMs, excerptLeadOutMs = 300, 700
+const excerptLeadInMs, excerptLeadOutMs = 500, 700
+
+// faultExtent puts an edited value this far from the good value of its range to the faulty one.
+const faultExtent = 0.8
 
 // fault is a fault of the table, with the criteria that it should fail.
 type fault struct {
@@ -105,7 +108,7 @@ func (r *report) addExcerpt(name string, excerpt posetrack.Track, rubric scoring
 			if limit == nil || !before.Passed || before.IsEstimated {
 				continue
 			}
-			edited, _ := trackedit.InjectFault(excerpt, repetitions[0], criterion.Measurement, limit.Faulty)
+			edited, _ := trackedit.InjectFault(excerpt, repetitions[0], criterion.Measurement, limit.Good+faultExtent*(limit.Faulty-limit.Good))
 			after, err := scoring.ScoreTrack(edited, rubric, nil)
 			r.caughtFaults[faultIndex].add(err == nil && !after.CriterionResults[index].Passed, "%s, %s: %v", name, criterion.ID, err)
 		}

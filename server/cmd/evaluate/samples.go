@@ -47,7 +47,7 @@ var techniqueLabels = map[string]techniqueLabel{
 	"elbow":          {[]string{"elbow"}, nil},
 	"spear_elbow":    {[]string{"elbow"}, []string{"spear_elbow"}},
 	"teep":           {[]string{"kick"}, []string{"lead_teep", "rear_teep"}},
-	"low_kick":       {[]string{"kick"}, []string{"low_kick"}},
+	"low_kick":       {[]string{"kick"}, []string{"low_kick", "switch_kick"}},
 	"body_kick":      {[]string{"kick"}, []string{"rear_body_kick", "switch_kick"}},
 	"head_kick":      {[]string{"kick"}, []string{"head_kick"}},
 	"side_kick":      {[]string{"kick"}, nil},

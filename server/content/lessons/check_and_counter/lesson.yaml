@@ -53,7 +53,7 @@ criteria:
       good: Your guard stayed by your face
       notVisible: We couldn’t see your hands. Film side-on in good light.
       high:
-        slight: Your guard slipped below your chin
+        slight: Your guard sat a little low
         clear: Your guard was down at chest height
         severe: Your guard was below your chest
         tip: Keep your hands high in the check. Let your shin take the kick, and never reach down for it.
@@ -85,7 +85,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max, actionIndex: 1 }
     range:
-      low: { faulty: 0.08, good: 0.3, ideal: 0.68 }
+      low: { faulty: 0.02, good: 0.35, ideal: 0.65 }
     wording:
       target: Hip through
       good: Your hip turned right over
@@ -104,13 +104,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak, actionIndex: 1 }
     range:
-      high: { ideal: 0.1, good: 0.5, faulty: 0.85 }
+      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
-        slight: Your lead hand slipped below your chin
+        slight: Your lead hand sat a little low
         clear: Your lead hand dropped to chest height
         severe: Your lead hand fell below your chest
         tip: Keep your lead hand up. Touch your eyebrow with it as the kick leaves the floor. Try five slow ones.
@@ -123,7 +123,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: stance_return_error, limb: strike, phase: reset, statistic: min, actionIndex: 1 }
     range:
-      high: { ideal: 0.02, good: 0.3, faulty: 0.7 }
+      high: { ideal: 0.02, good: 0.2, faulty: 0.85 }
     wording:
       target: Starting stance
       good: You came back to your stance
@@ -131,5 +131,5 @@ criteria:
       high:
         slight: You finished a little out of your stance
         clear: Your feet didn’t get back to your stance
-        severe: You finished with the wrong foot in front
+        severe: You finished a full step out of your stance
         tip: Finish where you started. Mark your stance on the floor and put your feet back on the marks after every rep.

@@ -85,13 +85,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.5, faulty: 0.85 }
+      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your opposite hand stayed by your face
       notVisible: We couldn’t see your covering hand. Film with your kneeing leg furthest from the phone.
       high:
-        slight: Your opposite hand slipped below your chin
+        slight: Your opposite hand sat a little low
         clear: Your opposite hand dropped to chest height
         severe: Your opposite hand fell below your chest
         tip: Keep your opposite hand up. Touch your eyebrow with it as the knee comes up. Try five slow ones.

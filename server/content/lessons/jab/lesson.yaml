@@ -52,7 +52,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: elbow_angle, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 120, good: 155, ideal: 179 }
+      low: { faulty: 105, good: 165, ideal: 179 }
     wording:
       target: Full reach
       good: Your arm reached its full length
@@ -71,13 +71,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.12, good: 0.45, faulty: 0.8 }
+      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
-        slight: Your rear hand slipped below your chin
+        slight: Your rear hand sat a little low
         clear: Your rear hand dropped to chest height
         severe: Your rear hand fell below your chest
         tip: Keep your rear hand up. Touch your cheek with it as the punch goes out. Try five slow ones.
@@ -90,8 +90,8 @@ criteria:
     passThreshold: 60
     measurement: { metric: torso_lean_angle, phase: peak }
     range:
-      low: { faulty: -22, good: -8, ideal: 1 }
-      high: { ideal: 5, good: 18, faulty: 35 }
+      low: { faulty: -27, good: -5, ideal: 1 }
+      high: { ideal: 4, good: 12, faulty: 44 }
     wording:
       target: Upright
       good: You stayed tall
@@ -115,7 +115,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: retraction_time_ms }
     range:
-      high: { ideal: 220, good: 550, faulty: 1000 }
+      high: { ideal: 200, good: 400, faulty: 1220 }
     wording:
       target: On the way back
       good: Your hand came straight back

@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: elbow_angle, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 120, good: 155, ideal: 179 }
+      low: { faulty: 105, good: 165, ideal: 179 }
     wording:
       target: Full reach
       good: Your jab reached its full length
@@ -66,13 +66,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak, actionIndex: 1 }
     range:
-      high: { ideal: 0.12, good: 0.45, faulty: 0.8 }
+      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
-        slight: Your lead hand slipped below your chin
+        slight: Your lead hand sat a little low
         clear: Your lead hand dropped to chest height
         severe: Your lead hand fell below your chest
         tip: Keep your lead hand up. Touch your eyebrow with it as the punch goes out. Try five slow ones.
@@ -104,8 +104,8 @@ criteria:
     passThreshold: 60
     measurement: { metric: torso_lean_angle, phase: peak, actionIndex: 1 }
     range:
-      low: { faulty: -22, good: -8, ideal: 2 }
-      high: { ideal: 6, good: 20, faulty: 38 }
+      low: { faulty: -27, good: -5, ideal: 2 }
+      high: { ideal: 5, good: 13, faulty: 48 }
     wording:
       target: Upright
       good: You finished tall

@@ -71,7 +71,7 @@ criteria:
       good: Your guard stayed by your face
       notVisible: We couldn’t see your hands. Film side-on in good light.
       high:
-        slight: Your guard slipped below your chin
+        slight: Your guard sat a little low
         clear: Your guard was down at chest height
         severe: Your guard was below your chest
         tip: Keep your hands high. Let your shin take the kick, and never reach down for it.

@@ -71,8 +71,8 @@ criteria:
     passThreshold: 60
     measurement: { metric: torso_lean_angle, phase: peak }
     range:
-      low: { faulty: -25, good: -10, ideal: 0 }
-      high: { ideal: 5, good: 18, faulty: 35 }
+      low: { faulty: -30, good: -6, ideal: 0 }
+      high: { ideal: 3, good: 12, faulty: 44 }
     wording:
       target: Upright
       good: You stayed tall
@@ -96,13 +96,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.12, good: 0.45, faulty: 0.8 }
+      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
-        slight: Your rear hand slipped below your chin
+        slight: Your rear hand sat a little low
         clear: Your rear hand dropped to chest height
         severe: Your rear hand fell below your chest
         tip: Keep your rear hand up. Touch your cheek with it as the punch goes out. Try five slow ones.
@@ -115,7 +115,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: retraction_time_ms }
     range:
-      high: { ideal: 220, good: 600, faulty: 1050 }
+      high: { ideal: 200, good: 420, faulty: 1320 }
     wording:
       target: On the way back
       good: Your hand came straight back

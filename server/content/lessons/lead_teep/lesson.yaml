@@ -45,7 +45,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: knee_angle, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 115, good: 150, ideal: 176 }
+      low: { faulty: 100, good: 160, ideal: 177 }
     wording:
       target: Full push
       good: Your leg pushed all the way out
@@ -64,7 +64,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: torso_lean_angle, phase: peak }
     range:
-      low: { faulty: -55, good: -35, ideal: -23 }
+      low: { faulty: -62, good: -30, ideal: -22 }
       high: { ideal: -17, good: -5, faulty: 12 }
     wording:
       target: Lean range
@@ -77,7 +77,7 @@ criteria:
         tip: Lean back less. Keep your chin down and your stomach tight, so the teep goes forward and you stay balanced.
       high:
         slight: You were a little too upright
-        clear: Your shoulders stayed forward over the teep
+        clear: Your shoulders didn’t go back
         severe: You hunched over the teep
         tip: Let your shoulders go back. Push your hips at the target and your upper body will balance them.
 
@@ -89,13 +89,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.5, faulty: 0.85 }
+      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
-        slight: Your rear hand slipped below your chin
+        slight: Your rear hand sat a little low
         clear: Your rear hand dropped to chest height
         severe: Your rear hand fell below your chest
         tip: Keep your rear hand up. Touch your eyebrow with it as the kick leaves the floor. Try five slow ones.
@@ -108,7 +108,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: retraction_time_ms }
     range:
-      high: { ideal: 280, good: 800, faulty: 1400 }
+      high: { ideal: 280, good: 580, faulty: 1730 }
     wording:
       target: On the way back
       good: Your foot came straight back down

@@ -102,7 +102,7 @@ criteria:
       good: You kept a hand by your chin
       notVisible: We couldn’t see your covering hand. Film with that hand nearest the phone.
       high:
-        slight: Your covering hand slipped below your chin
+        slight: Your covering hand sat a little low
         clear: Your covering hand dropped to chest height
         severe: Your covering hand fell below your chest
         tip: Keep one hand by your chin. Only the other arm may drop for balance.

@@ -64,13 +64,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: hold }
     range:
-      high: { ideal: 0.05, good: 0.4, faulty: 0.75 }
+      high: { ideal: 0.05, good: 0.3, faulty: 0.9 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
-        slight: Your rear hand slipped below your chin
+        slight: Your rear hand sat a little low
         clear: Your rear hand dropped to chest height
         severe: Your rear hand fell below your chest
         tip: Keep your rear hand up. Rest it on your forehead for as long as the lead arm is out.

@@ -45,7 +45,7 @@ criteria:
     category: rotation
     weight: 1
     passThreshold: 60
-    measurement: { metric: support_foot_pivot_ratio, limb: support, phase: peak, statistic: max }
+    measurement: { metric: support_foot_pivot_ratio, limb: support, phase: hold, statistic: max }
     range:
       low: { faulty: -0.03, good: 0.1, ideal: 0.4 }
     wording:
@@ -67,7 +67,7 @@ criteria:
     measurement: { metric: ankle_height, limb: strike, phase: peak }
     range:
       low: { faulty: -0.75, good: -0.55, ideal: -0.36 }
-      high: { ideal: -0.18, good: 0, faulty: 0.3 }
+      high: { ideal: -0.26, good: -0.08, faulty: 0.42 }
     wording:
       target: Thigh height
       good: Your kick landed at thigh height
@@ -91,13 +91,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.5, faulty: 0.85 }
+      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
-        slight: Your lead hand slipped below your chin
+        slight: Your lead hand sat a little low
         clear: Your lead hand dropped to chest height
         severe: Your lead hand fell below your chest
         tip: Keep your lead hand up. Touch your eyebrow with it as the kick leaves the floor. Try five slow ones.
@@ -110,7 +110,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: stance_return_error, limb: strike, phase: reset, statistic: min }
     range:
-      high: { ideal: 0.02, good: 0.3, faulty: 0.7 }
+      high: { ideal: 0.02, good: 0.2, faulty: 0.85 }
     wording:
       target: Starting stance
       good: You came back to your stance
@@ -118,5 +118,5 @@ criteria:
       high:
         slight: You finished a little out of your stance
         clear: Your feet didn’t get back to your stance
-        severe: You finished with the wrong foot in front
+        severe: You finished a full step out of your stance
         tip: Finish where you started. Mark your stance on the floor and put your feet back on the marks after every rep.

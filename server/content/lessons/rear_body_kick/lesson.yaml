@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.08, good: 0.3, ideal: 0.68 }
+      low: { faulty: 0.02, good: 0.35, ideal: 0.65 }
     wording:
       target: Hip through
       good: Your hip turned right over
@@ -45,9 +45,9 @@ criteria:
     category: rotation
     weight: 1
     passThreshold: 60
-    measurement: { metric: support_foot_pivot_ratio, limb: support, phase: peak, statistic: max }
+    measurement: { metric: support_foot_pivot_ratio, limb: support, phase: hold, statistic: max }
     range:
-      low: { faulty: 0, good: 0.15, ideal: 0.48 }
+      low: { faulty: -0.08, good: 0.2, ideal: 0.52 }
     wording:
       target: Toes turned out
       good: Your standing foot turned with the kick
@@ -66,8 +66,8 @@ criteria:
     passThreshold: 60
     measurement: { metric: ankle_height, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: -0.3, good: 0, ideal: 0.3 }
-      high: { ideal: 0.42, good: 0.55, faulty: 0.85 }
+      low: { faulty: -0.3, good: 0, ideal: 0.28 }
+      high: { ideal: 0.36, good: 0.5, faulty: 0.8 }
     wording:
       target: Rib height
       good: Your kick reached rib height
@@ -91,7 +91,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: knee_angle, limb: support, phase: peak, statistic: max }
     range:
-      low: { faulty: 130, good: 155, ideal: 178 }
+      low: { faulty: 115, good: 165, ideal: 180 }
     wording:
       target: Straight standing leg
       good: You stood tall on your standing leg
@@ -110,13 +110,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.5, faulty: 0.85 }
+      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
-        slight: Your lead hand slipped below your chin
+        slight: Your lead hand sat a little low
         clear: Your lead hand dropped to chest height
         severe: Your lead hand fell below your chest
         tip: Keep your lead hand up. Touch your eyebrow with it as the kick leaves the floor. Try five slow ones.
@@ -129,7 +129,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: stance_return_error, limb: strike, phase: reset, statistic: min }
     range:
-      high: { ideal: 0.02, good: 0.3, faulty: 0.7 }
+      high: { ideal: 0.02, good: 0.2, faulty: 0.85 }
     wording:
       target: Starting stance
       good: You came back to your stance
@@ -137,5 +137,5 @@ criteria:
       high:
         slight: You finished a little out of your stance
         clear: Your feet didn’t get back to your stance
-        severe: You finished with the wrong foot in front
+        severe: You finished a full step out of your stance
         tip: Finish where you started. Mark your stance on the floor and put your feet back on the marks after every rep.

@@ -45,7 +45,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: knee_angle, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 115, good: 150, ideal: 176 }
+      low: { faulty: 100, good: 160, ideal: 177 }
     wording:
       target: Full push
       good: Your leg pushed all the way out
@@ -83,7 +83,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: torso_lean_angle, phase: peak }
     range:
-      low: { faulty: -55, good: -35, ideal: -23 }
+      low: { faulty: -62, good: -30, ideal: -22 }
       high: { ideal: -17, good: -5, faulty: 12 }
     wording:
       target: Lean range
@@ -96,7 +96,7 @@ criteria:
         tip: Lean back less. Keep your chin down and your stomach tight, so the teep goes forward and you stay balanced.
       high:
         slight: You were a little too upright
-        clear: Your shoulders stayed forward over the teep
+        clear: Your shoulders didn’t go back
         severe: You hunched over the teep
         tip: Let your shoulders go back. Push your hips at the target and your upper body will balance them.
 
@@ -108,13 +108,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.5, faulty: 0.85 }
+      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
-        slight: Your lead hand slipped below your chin
+        slight: Your lead hand sat a little low
         clear: Your lead hand dropped to chest height
         severe: Your lead hand fell below your chest
         tip: Keep your lead hand up. Touch your eyebrow with it as the kick leaves the floor. Try five slow ones.
@@ -127,7 +127,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: stance_return_error, limb: strike, phase: reset, statistic: min }
     range:
-      high: { ideal: 0.02, good: 0.3, faulty: 0.7 }
+      high: { ideal: 0.02, good: 0.2, faulty: 0.85 }
     wording:
       target: Starting stance
       good: You came back to your stance
@@ -135,5 +135,5 @@ criteria:
       high:
         slight: You finished a little out of your stance
         clear: Your feet didn’t get back to your stance
-        severe: You finished with the wrong foot in front
+        severe: You finished a full step out of your stance
         tip: Finish where you started. Mark your stance on the floor and put your feet back on the marks after every rep.

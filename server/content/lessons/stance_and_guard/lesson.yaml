@@ -58,7 +58,7 @@ criteria:
       good: Your guard stayed by your face
       notVisible: We couldn’t see your hands. Film side-on in good light.
       high:
-        slight: Your guard slipped below your chin
+        slight: Your guard sat a little low
         clear: Your guard was down at chest height
         severe: Your guard was below your chest
         tip: Hands up to your eyebrows. Touch them with your knuckles, then move your hands a fist’s width forward.

@@ -63,7 +63,7 @@ criteria:
     category: rotation
     weight: 1
     passThreshold: 60
-    measurement: { metric: support_foot_pivot_ratio, limb: support, phase: peak, statistic: max }
+    measurement: { metric: support_foot_pivot_ratio, limb: support, phase: hold, statistic: max }
     range:
       low: { faulty: -0.03, good: 0.1, ideal: 0.4 }
     wording:
@@ -84,8 +84,8 @@ criteria:
     passThreshold: 60
     measurement: { metric: ankle_height, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: -0.3, good: 0, ideal: 0.3 }
-      high: { ideal: 0.42, good: 0.55, faulty: 0.85 }
+      low: { faulty: -0.3, good: 0, ideal: 0.28 }
+      high: { ideal: 0.36, good: 0.5, faulty: 0.8 }
     wording:
       target: Rib height
       good: Your kick reached rib height
@@ -109,13 +109,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.5, faulty: 0.85 }
+      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
-        slight: Your rear hand slipped below your chin
+        slight: Your rear hand sat a little low
         clear: Your rear hand dropped to chest height
         severe: Your rear hand fell below your chest
         tip: Keep your rear hand up. Touch your eyebrow with it as the kick leaves the floor. Try five slow ones.
@@ -128,7 +128,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: stance_return_error, limb: strike, phase: reset, statistic: min }
     range:
-      high: { ideal: 0.02, good: 0.3, faulty: 0.7 }
+      high: { ideal: 0.02, good: 0.2, faulty: 0.85 }
     wording:
       target: Starting stance
       good: You came back to your stance
@@ -136,5 +136,5 @@ criteria:
       high:
         slight: You finished a little out of your stance
         clear: Your feet didn’t get back to your stance
-        severe: You finished with the wrong foot in front
+        severe: You finished a full step out of your stance
         tip: Finish where you started. Mark your stance on the floor and put your feet back on the marks after every rep.

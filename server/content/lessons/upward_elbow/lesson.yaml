@@ -27,15 +27,15 @@ criteria:
     passThreshold: 60
     measurement: { metric: elbow_height, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: -0.15, good: 0.15, ideal: 0.38 }
+      low: { faulty: 0, good: 0.24, ideal: 0.42 }
     wording:
       target: Elbow height
       good: Your elbow rose to chin height
       notVisible: We couldn’t see that arm clearly. Film in good light, with your chest turned a little towards the phone.
       low:
         slight: Your elbow stopped just under chin height
-        clear: Your elbow stopped at shoulder height or lower
-        severe: Your elbow stayed down by your chest
+        clear: Your elbow stopped at shoulder height
+        severe: Your elbow stayed below your shoulder
         tip: Lift the point higher. Brush your hair back with that hand and the elbow will follow.
 
   - id: arm_fold
@@ -84,13 +84,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.05, good: 0.4, faulty: 0.75 }
+      high: { ideal: 0.05, good: 0.3, faulty: 0.9 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
-        slight: Your rear hand slipped below your chin
+        slight: Your rear hand sat a little low
         clear: Your rear hand dropped to chest height
         severe: Your rear hand fell below your chest
         tip: Keep your rear hand up. Touch your forehead with it as the elbow goes in. Try five slow ones.

@@ -8,30 +8,33 @@ import (
 // Lengths are in T.
 const (
 	// minElbowTravel is above the sway of a guard.
-	minElbowTravel = 0.3
+	minElbowTravel = 0.25
 	// minElbowAdvance is further out than an elbow in a guard, and committedElbowAdvance is near shoulder height.
-	minElbowAdvance       = 0.05
-	committedElbowAdvance = 0.53
+	minElbowAdvance       = -0.05
+	committedElbowAdvance = 0.31
 	// minRestClearance is how far a strike goes beyond the arm's usual position. An arm that comes back to the guard
 	// after the other one's strike travels as far, but stops there.
-	minRestClearance = 0.2
+	minRestClearance = 0.18
 	restRadiusMs     = 2000
 	// committedSpeed, in T per second, is twice that of a hand that steadies a bag.
-	committedSpeed  = 5.0
+	committedSpeed  = 4.5
 	speedIntervalMs = 100
-	// minPunchReach is beyond a wrist in a guard, and minPunchFold is beyond a folded arm.
-	minPunchReach = 0.7
-	minPunchFold  = 0.5
+	// guardReach is that of a wrist in a tight guard. A hand further back has returned no more than that.
+	guardReach = 0.3
+	// minPunchReach is beyond a wrist in a guard.
+	minPunchReach = 0.52
 	// minPunchWristLead and maxElbowWristLead bound how far the wrist is ahead of its elbow.
 	minPunchWristLead = 0.12
 	maxElbowWristLead = 0.1
-	// maxPunchHeight bounds the wrist's distance above or below the shoulders. A wave is higher, an arm swing lower.
-	maxPunchHeight = 0.7
+	// minPunchHeight and maxStrikeHeight bound the wrist's height over the shoulders. A wave is higher, a swing lower.
+	minPunchHeight, maxStrikeHeight = -0.6, 0.8
 	// minUppercutRise is how far the wrist climbs, and minUppercutForearm how far it ends above its elbow.
 	minUppercutRise    = 0.2
 	minUppercutForearm = 0.2
-	// minReachDifference is how far a punch outreaches the other hand.
-	minReachDifference = 0.25
+	// minUppercutHeight is how far above the shoulders the wrist ends.
+	minUppercutHeight = 0.1
+	// minArmDifference is how much a striking arm's shape differs from the other arm's.
+	minArmDifference = 0.22
 	// minPunchRotation is the shoulder turn that shows a punch when the model lays the hidden arm along it.
 	minPunchRotation = 0.45
 )
@@ -41,11 +44,15 @@ const (
 	maxLoadedElbowAngle = 135
 	// minStandingHipHeight, in L, is lower than any stance and higher than a squat.
 	minStandingHipHeight = 0.68
+	// punchStepMs is how long before the arm moves a step into a punch starts.
+	punchStepMs = 200
+	// simultaneousMs is the interval within which the peaks of both arms are one movement.
+	simultaneousMs = 150
 	// minLongGuardMs and maxPunchHoldMs overlap, so that a punch that is left out fails on its return.
 	minLongGuardMs = 600
 	maxPunchHoldMs = 2500
 	// An arm that goes out at under minThrownSpeed (T per second) and stays for over maxPlacedHoldMs is no strike.
-	minThrownSpeed  = 3.2
+	minThrownSpeed  = 2.8
 	maxPlacedHoldMs = 900
 	// minPunchElbowAngle, in degrees, is more open than an arm in a guard.
 	minPunchElbowAngle = 75
@@ -60,13 +67,19 @@ func (s *sequence) detectArmEvents() []event {
 				sideEvents = append(sideEvents, e)
 			}
 		}
-		events = append(events, linkEvents(sideEvents, 0)...)
+		events = append(events, linkEvents(sideEvents, punchStepMs)...)
 	}
 	events = slices.DeleteFunc(events, func(e event) bool { return !e.isOneArmStrike() })
+	// When the model lays the hidden arm along the striking one, the striking one has its shoulder forward.
+	sortEvents(events)
+	events = removeDuplicates(events, simultaneousMs, func(e event) float64 {
+		return e.peakValue + e.peakFrames().median(e.bindActing((*frame).shoulderGap))/2
+	})
 	for index := range events {
 		e := &events[index]
-		isFastPunch := e.measureSpeed() >= committedSpeed && (e.locatePunchPeak().isPunch() || e.isUppercut())
-		e.isTentative = e.peakValue < committedElbowAdvance && !isFastPunch
+		isFastPunch := e.measureSpeed() >= committedSpeed && e.locatePunchPeak().isPunch()
+		isTurnedUppercut := e.measureSpeed() >= minThrownSpeed && e.hasShoulderTurn() && e.isUppercut()
+		e.isTentative = e.peakValue < committedElbowAdvance && !isFastPunch && !isTurnedUppercut
 	}
 	// Raising the guard is a tentative movement that does not come back.
 	return slices.DeleteFunc(events, func(e event) bool { return e.isTentative && (e.isHeld() || !e.hasReturned) })
@@ -82,23 +95,34 @@ func (e event) leavesGuard() bool {
 	return e.peakValue >= max(minElbowAdvance, restAdvance+minRestClearance)
 }
 
-// isOneArmStrike is false for a squat, for both arms going out together, and for a straight arm swung up and down.
+// isOneArmStrike is false for a squat, a wave, both arms moving together, and a straight arm swung up and down.
 func (e event) isOneArmStrike() bool {
-	peak := e.peakFrames()
-	readDifference := func(f *frame) float64 {
-		return max(
-			f.elbowAdvance(e.actingSide)-f.elbowAdvance(e.actingSide.opposite()),
-			f.wristReach(e.actingSide)-f.wristReach(e.actingSide.opposite()),
-		)
-	}
-	isOneArm := peak.median(readDifference) >= minReachDifference ||
-		peak.median(buildShoulderRotation(e, e.actingSide)) >= minPunchRotation && peak.median(readDifference) > 0
-
 	surroundings := e.frames.slice(e.setup.startMs(), e.endMs+setupMs)
 	isLoaded := surroundings.min(e.bindActing((*frame).elbowAngle)) <= maxLoadedElbowAngle ||
 		e.setup.median(e.bindActing((*frame).armVisibility)) < minHandVisibility
+	isOverhead := e.movementFrames().max(e.bindActing((*frame).wristHeight)) > maxStrikeHeight
+	return isLoaded && !isOverhead && !e.movesBothArms() && e.peakFrames().median((*frame).hipHeight) >= minStandingHipHeight
+}
 
-	return isOneArm && isLoaded && peak.median((*frame).hipHeight) >= minStandingHipHeight
+// movesBothArms reports whether the other arm has the same shape, pointing either way. The model often lays a hidden
+// arm along the striking one, so that counts only without a shoulder turn, and when the arm is visible or slow.
+func (e event) movesBothArms() bool {
+	readElbowRaise := func(f *frame, side bodySide) float64 {
+		return math.Abs(f.armOffset(elbow, side).X) + f.armOffset(elbow, side).Y
+	}
+	plateau := e.plateauFrames()
+	difference := plateau.median(func(f *frame) float64 {
+		return max(
+			e.bindActing(readElbowRaise)(f)-e.bindOpposite(readElbowRaise)(f),
+			e.bindActing(readArmFold)(f)-e.bindOpposite(readArmFold)(f),
+		)
+	})
+	return difference < minArmDifference && !e.hasShoulderTurn() &&
+		(plateau.median(e.bindOpposite((*frame).armVisibility)) >= minHandVisibility || e.measureSpeed() < committedSpeed)
+}
+
+func (e event) hasShoulderTurn() bool {
+	return e.plateauFrames().median(buildShoulderRotation(e, e.actingSide)) >= minPunchRotation
 }
 
 // measureSpeed returns the fastest advance of the elbow, in T per second.
@@ -113,16 +137,17 @@ func (e event) measureSpeed() float64 {
 // isPunch needs the peak of a punch.
 func (e event) isPunch() bool {
 	peak, side := e.peakFrames().findMax(e.bindActing((*frame).wristReach)), e.actingSide
-	return peak.wristReach(side) >= minPunchReach && readArmFold(peak, side) >= minPunchFold &&
+	return peak.wristReach(side) >= minPunchReach &&
 		peak.forearm(side).X >= minPunchWristLead && peak.elbowAngle(side) >= minPunchElbowAngle &&
-		math.Abs(peak.armOffset(wrist, side).Y) <= maxPunchHeight
+		peak.wristHeight(side) >= minPunchHeight
 }
 
 func (e event) isUppercut() bool {
-	readWristHeight := func(f *frame) float64 { return f.armOffset(wrist, e.actingSide).Y }
+	readWristHeight := e.bindActing((*frame).wristHeight)
 	rise := e.peakFrames().max(readWristHeight) - e.approachFrames().min(readWristHeight)
 	wristLead, forearmHeight := e.measureForearm()
-	return rise >= minUppercutRise && forearmHeight >= minUppercutForearm && wristLead >= -forearmHeight/2
+	return rise >= minUppercutRise && e.peakFrames().max(readWristHeight) >= minUppercutHeight &&
+		forearmHeight >= minUppercutForearm && wristLead >= -forearmHeight/2
 }
 
 // measureForearm returns how far the wrist is ahead of its elbow, and above it, at the peak.
@@ -150,7 +175,7 @@ func (e event) fitLongGuard() fit {
 
 // locatePunchPeak returns e with the timings of the wrist, which comes back to the guard before the elbow settles.
 func (e event) locatePunchPeak() event {
-	readReach := e.bindActing((*frame).wristReach)
+	readReach := func(f *frame) float64 { return max(f.wristReach(e.actingSide), guardReach) }
 	e.pulse = measurePulse(e.frames.slice(e.setup.startMs(), e.nextStartMs), readReach, e.movementFrames().findMax(readReach))
 	return e
 }

@@ -19,6 +19,10 @@ func detectEvents(sequences []*sequence) []event {
 		events = slices.Concat(events, legEvents, armEvents, torsoEvents, s.detectHolds(armEvents))
 	}
 	events = slices.DeleteFunc(events, func(e event) bool { return !e.isFacingTarget() })
+	for index, e := range events {
+		// The model invents strikes on a body that is half out of the image, as when someone walks up to the phone.
+		events[index].isTentative = e.isTentative || e.allFrames().fraction(e.isCropped) > maxCroppedFraction/2
+	}
 	sortEvents(events)
 	return events
 }

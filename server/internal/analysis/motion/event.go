@@ -69,6 +69,20 @@ func isDuringCommitted(events []event, timeMs, marginMs int) bool {
 	})
 }
 
+// removeDuplicates keeps the stronger of any two events, in time order, that peak less than intervalMs apart.
+func removeDuplicates(events []event, intervalMs int, measureStrength func(event) float64) []event {
+	var kept []event
+	for _, e := range events {
+		switch lastIndex := len(kept) - 1; {
+		case lastIndex < 0 || e.peakMs-kept[lastIndex].peakMs >= intervalMs:
+			kept = append(kept, e)
+		case measureStrength(e) > measureStrength(kept[lastIndex]):
+			kept[lastIndex] = e
+		}
+	}
+	return kept
+}
+
 func sortEvents(events []event) {
 	slices.SortStableFunc(events, func(first, second event) int { return cmp.Compare(first.peakMs, second.peakMs) })
 }

@@ -5,9 +5,10 @@ import "math"
 const (
 	// minStanceGap, in L, is the shortest stance that shows which foot leads.
 	minStanceGap = 0.2
-	// maxShoulderConflict, in T, is how far the lead shoulder may read behind the other. More means an oblique view
-	// or swapped labels.
+	// maxShoulderConflict, in T, is how far the lead shoulder may read behind the other. More means swapped labels,
+	// unless the view is minObliqueHeadYaw degrees or more off side-on.
 	maxShoulderConflict = 0.15
+	minObliqueHeadYaw   = 35
 	// maxSwitchedGap, in L, is the most that the lead foot is still ahead after a switch.
 	maxSwitchedGap = 0.1
 	// maxSwitchMs is the longest time from a switch to its strike. It is long so that a pause fails on timing.
@@ -17,6 +18,8 @@ const (
 	// minStepLength, in L, and maxStepMs describe the step before a strike.
 	minStepLength = 0.1
 	maxStepMs     = 1200
+	// jumpMs is the time from the stance to the top of a jump.
+	jumpMs = 900
 	// minJumpLift, in L, is more than rising onto the toes.
 	minJumpLift = 0.13
 	// minJumpHipRise, in T, leaves out a frame in which the model lays the support leg along the raised one.
@@ -27,7 +30,8 @@ const (
 func (e event) identifySide() Side {
 	side := classifyGap(e.setup.median(e.bindActing((*frame).ankleGap)))
 	shoulderGap := e.setup.median(e.bindActing((*frame).shoulderGap))
-	if side == SideLead && shoulderGap < -maxShoulderConflict || side == SideRear && shoulderGap > maxShoulderConflict {
+	hasConflict := side == SideLead && shoulderGap < -maxShoulderConflict || side == SideRear && shoulderGap > maxShoulderConflict
+	if hasConflict && e.allFrames().median((*frame).headYaw) < minObliqueHeadYaw {
 		side = SideAny
 	}
 	if e.part != leg {
@@ -80,6 +84,8 @@ func (e event) applyEntry(entry Entry) (event, bool) {
 	case EntryStep:
 		return e, e.hasStep()
 	case EntryJump:
+		// The other knee may rise first, so the setup can lie before the previous event.
+		e.setup = e.frames.slice(e.peakMs-jumpMs-setupMs, e.peakMs-jumpMs)
 		return e, e.hasJump()
 	default:
 		return e, true

@@ -79,14 +79,30 @@ func (f *frame) distance(from, to joint, side bodySide) float64 {
 	return r2.Norm(r2.Sub(f.point(to, side), f.point(from, side)))
 }
 
+// measureTorso returns the pixels from the mid-hip to the mid-shoulder in this frame alone.
+func (f *frame) measureTorso() float64 {
+	return r2.Norm(r2.Sub(f.midpoint(shoulder), f.midpoint(hip)))
+}
+
+// measureLeg returns the pixels of a thigh and shank in this frame alone.
+func (f *frame) measureLeg(side bodySide) float64 {
+	return f.distance(hip, knee, side) + f.distance(knee, ankle, side)
+}
+
+// measureLongerLeg measures the less foreshortened leg.
+func (f *frame) measureLongerLeg() float64 {
+	return max(f.measureLeg(left), f.measureLeg(right))
+}
+
 // forwardGap returns the pixels by which a joint is ahead of the same joint of the other side.
 func (f *frame) forwardGap(j joint, side bodySide) float64 {
 	return f.point(j, side).X - f.point(j, side.opposite()).X
 }
 
-// armOffset returns the position of a joint relative to the mid-shoulder, in T.
+// armOffset returns how far a joint is ahead of its own shoulder and above the mid-shoulder, in T.
 func (f *frame) armOffset(j joint, side bodySide) r2.Vec {
-	return r2.Scale(1/f.torsoLength, r2.Sub(f.point(j, side), f.midpoint(shoulder)))
+	origin := r2.Vec{X: f.point(shoulder, side).X, Y: f.midpoint(shoulder).Y}
+	return r2.Scale(1/f.torsoLength, r2.Sub(f.point(j, side), origin))
 }
 
 // legOffset returns the position of a joint relative to the mid-hip, in L.
@@ -146,9 +162,14 @@ func (f *frame) wristDrop(side bodySide) float64 {
 	return (f.nose().Y - f.point(wrist, side).Y) / f.torsoLength
 }
 
-// wristReach returns how far a wrist is ahead of the mid-shoulder, in T.
+// wristReach returns how far a wrist is ahead of its shoulder, in T.
 func (f *frame) wristReach(side bodySide) float64 {
 	return f.armOffset(wrist, side).X
+}
+
+// wristHeight returns how far a wrist is above the shoulders, in T.
+func (f *frame) wristHeight(side bodySide) float64 {
+	return f.armOffset(wrist, side).Y
 }
 
 // hipHeight returns how far the mid-hip is above the lower ankle, in L. It is near 1 standing and 0.5 in a squat.
@@ -173,8 +194,8 @@ func (f *frame) raisedLegLift() float64 {
 	return max(f.legLift(left), f.legLift(right), 0)
 }
 
-// elbowAdvance returns how far an elbow is forward and up from the mid-shoulder, in T. Every punch and elbow strike
-// raises it: it is about -0.2 in a guard and 0.7 at full reach.
+// elbowAdvance returns how far an elbow is forward and up from its shoulder, in T. Every punch and elbow strike
+// raises it: it is about -0.2 in a guard and 0.5 at full reach.
 func (f *frame) elbowAdvance(side bodySide) float64 {
 	offset := f.armOffset(elbow, side)
 	return offset.X + offset.Y

@@ -22,9 +22,14 @@ const (
 	maxHeadYaw = 58
 	// earToNoseRatio is the distance between the ears over the distance from their midpoint to the nose.
 	earToNoseRatio = 1.3
-	// A limb that reaches this far across the image is side-on, wherever the face points.
-	minSideOnArmReach = 0.95 // T
-	minSideOnLegReach = 0.7  // L
+	// The model turns a face behind gloves the way the chest points. So up to maxCoveredHeadYaw, a strike or a stance
+	// that reaches this far across the image is side-on too.
+	maxCoveredHeadYaw = 78
+	minSideOnArmReach = 0.7 // T
+	minSideOnLegReach = 0.7 // L
+	minSideOnStance   = 0.5 // L
+	// minFrontalShoulderGap, in T, is that of a chest which points at the lens.
+	minFrontalShoulderGap = 0.45
 
 	// maxBoneLength, in T for an arm and in L for a leg, is longer than perspective makes a bone.
 	maxBoneLength = 0.75
@@ -65,7 +70,7 @@ func findClipFault(sequences []*sequence, events []event) string {
 	for _, s := range sequences {
 		for _, f := range s.frames {
 			fault := s.findSizeFault(window{f})
-			if fault == "" && f.headYaw() > maxHeadYaw {
+			if fault == "" && min(f.headYaw(), straightAngle-f.headYaw()) > maxHeadYaw {
 				fault = DetailNotSideOn
 			}
 			faults = append(faults, fault)
@@ -97,16 +102,22 @@ func (s *sequence) isInImage(point r2.Vec) bool {
 	return r2.NewBox(-imageMargin, -imageMargin, 1+imageMargin, 1+imageMargin).Contains(s.convertToImage(point))
 }
 
-// headYaw returns 0 for a face in profile and 90 for one that points at the lens or away from it.
+// headYaw returns 0 for a face that points at the target, 90 at the lens or away from it, and 180 away from the target.
 func (f *frame) headYaw() float64 {
 	earGap := math.Abs(f.forwardGap(ear, left)) / f.torsoLength
-	return convertToDegrees(math.Atan2(earGap, earToNoseRatio*math.Abs(f.faceDirection())))
+	return convertToDegrees(math.Atan2(earGap, earToNoseRatio*f.faceDirection()))
 }
 
 func (e event) isSideOn() bool {
-	return e.allFrames().median((*frame).headYaw) <= maxHeadYaw ||
-		e.part == arm && e.measureReach() >= minSideOnArmReach ||
-		e.part == leg && e.measureReach() >= minSideOnLegReach
+	headYaw := e.allFrames().median((*frame).headYaw)
+	if e.part == arm && e.measureReach() >= minSideOnArmReach || e.part == leg && e.measureReach() >= minSideOnLegReach ||
+		e.setup.median(e.bindActing(readStanceWidth)) >= minSideOnStance {
+		return headYaw <= maxCoveredHeadYaw
+	}
+	// A strike thrown head-on turns the face to the side as it lands.
+	startsHeadOn := e.setup.median((*frame).headYaw) > maxCoveredHeadYaw &&
+		math.Abs(e.setup.median(e.bindActing((*frame).shoulderGap))) >= minFrontalShoulderGap
+	return headYaw <= maxHeadYaw && !startsHeadOn
 }
 
 // isImplausible reports whether the torso or the acting limb has a length or a jump that no body has.
@@ -116,8 +127,7 @@ func (e event) isImplausible(f *frame) bool {
 	if e.part != arm {
 		root, middle, end, unit = hip, knee, ankle, f.legLength
 	}
-	torsoLength := r2.Norm(r2.Sub(raw.midpoint(shoulder), raw.midpoint(hip)))
-	return math.Abs(torsoLength/f.torsoLength-1) > maxTorsoLengthError ||
+	return math.Abs(raw.measureTorso()/f.torsoLength-1) > maxTorsoLengthError ||
 		max(raw.distance(root, middle, side), raw.distance(middle, end, side)) > maxBoneLength*unit ||
 		r2.Norm(r2.Sub(raw.point(middle, side), f.point(middle, side))) > maxOutlierDistance*f.torsoLength
 }

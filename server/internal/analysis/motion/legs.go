@@ -13,6 +13,8 @@ const (
 	maxStepLift = 0.55
 	// minStepHipOffset is how far the hips are from the support ankle in a step. In a block or strike they are over it.
 	minStepHipOffset = 0.3
+	// minLegEventMs is less than any leg takes to go up and come down.
+	minLegEventMs = 220
 	// maxDropoutMs is the longest time for which the model loses a raised leg and puts it on the floor.
 	maxDropoutMs = 250
 	// maxPlantedDrift, in L, is how far a support ankle moves as the foot pivots.
@@ -21,21 +23,17 @@ const (
 	stepMs = 400
 )
 
-// Shin angles in degrees. They overlap, so that a bent teep and a dangling knee fail their own lessons.
+// Shin angles in degrees. The first two overlap, so that a bent teep and a dangling knee fail their own lessons.
 const (
-	minKickShinAngle      = 20
-	typicalKickShinAngle  = 50
-	maxBentLegShinAngle   = 55
+	minKickShinAngle       = 10
+	maxBentLegShinAngle    = 32
+	committedKickShinAngle = 45
+	// raisedLegLiftFraction of the peak lift selects the frames in which the shin is read.
 	raisedLegLiftFraction = 0.7
 )
 
-// Signs of a teep. A round kick swings the thigh past the lens, on a pivoting foot, and its knee rises to the end.
-const (
-	minTeepKneeFall      = 0.05 // L
-	maxTeepPivot         = 0.15 // L
-	minTeepHipOffset     = 0.1  // L
-	minTeepThighFraction = 0.8  // of its length at the peak
-)
+// ambiguousTeepEvidence bounds the evidence, on each side of 0, within which a kick may be a teep or a round kick.
+const ambiguousTeepEvidence = 1.4
 
 func (s *sequence) detectLegEvents() []event {
 	var events []event
@@ -50,9 +48,9 @@ func (s *sequence) detectLegEvents() []event {
 	for index := range events {
 		e := &events[index]
 		e.actingSide = selectSide(e.peakFrames(), (*frame).legLift)
-		e.isTentative = e.peakValue <= maxStepLift && e.measureShinAngle() < typicalKickShinAngle
+		e.isTentative = e.peakValue <= maxStepLift && e.measureShinAngle() < committedKickShinAngle
 	}
-	events = slices.DeleteFunc(events, event.isStep)
+	events = slices.DeleteFunc(events, func(e event) bool { return e.isStep() || e.endMs-e.startMs < minLegEventMs })
 
 	committed := slices.DeleteFunc(slices.Clone(events), func(e event) bool { return e.isTentative })
 	tentative := slices.DeleteFunc(events, func(e event) bool { return !e.isTentative })
@@ -87,49 +85,44 @@ func (e event) measureShinAngle() float64 {
 	})
 }
 
-// countTeepSigns returns 0 to 4. The peak of e must be that of a kick.
-func (e event) countTeepSigns() int {
+// measureTeepEvidence sums four signs, each from -1 at a round kick's usual value to 1 at a teep's. In a teep the
+// knee falls as the leg pushes, the support foot stays, the hips pass it, and the thigh never points at the lens.
+func (e event) measureTeepEvidence() float64 {
+	weighSign := func(value, roundKickValue, teepValue float64) float64 {
+		return selectMiddle(-1, 2*(value-roundKickValue)/(teepValue-roundKickValue)-1, 1)
+	}
 	load, peak := e.frames.slice(e.startMs, e.peakMs), e.peakFrames()
 	readKnee := e.bindActing(readKneeHeight)
-	readThigh := func(f *frame) float64 { return f.distance(hip, knee, e.actingSide) }
-	return countTrue(
-		load.max(readKnee)-peak.median(readKnee) >= minTeepKneeFall,
-		peak.median(buildFootPivot(e, e.actingSide.opposite())) < maxTeepPivot,
-		peak.median(e.bindOpposite(readHipForwardOffset)) >= minTeepHipOffset,
-		load.min(readThigh) >= minTeepThighFraction*peak.median(readThigh),
-	)
-}
+	readThigh := func(f *frame) float64 { return max(f.distance(hip, knee, e.actingSide), minUnitPixels) }
 
-func (e event) isKick() bool {
-	return e.measureShinAngle() >= minKickShinAngle
-}
-
-func (e event) isBentLeg() bool {
-	return e.measureShinAngle() <= maxBentLegShinAngle
+	kneeFall := load.max(readKnee) - peak.median(readKnee)
+	pivot := peak.median(buildFootPivot(e, e.actingSide.opposite()))
+	hipOffset := peak.median(e.bindOpposite(readHipForwardOffset))
+	shortestThighFraction := load.min(readThigh) / peak.median(readThigh)
+	return weighSign(kneeFall, -0.02, 0.1) + weighSign(pivot, 0.3, 0.05) + weighSign(hipOffset, -0.09, 0.15) +
+		weighSign(shortestThighFraction, 0.6, 0.9)
 }
 
 func (e event) fitTeep() fit {
-	if !e.isKick() {
-		return mismatch
-	}
-	return []fit{mismatch, ambiguous, match, match, match}[e.countTeepSigns()]
+	return min(e.fitKick(), fitBetween(e.measureTeepEvidence(), -ambiguousTeepEvidence, 0))
 }
 
 func (e event) fitRoundKick() fit {
-	if !e.isKick() {
-		return mismatch
-	}
-	return []fit{match, match, ambiguous, mismatch, mismatch}[e.countTeepSigns()]
+	return min(e.fitKick(), fitBetween(-e.measureTeepEvidence(), -ambiguousTeepEvidence, 0))
+}
+
+func (e event) fitKick() fit {
+	return fitBetween(e.measureShinAngle(), minKickShinAngle, maxBentLegShinAngle)
 }
 
 func (e event) fitKnee() fit {
-	return requireAll(e.isBentLeg())
+	return match - e.fitKick()
 }
 
 func (e event) fitCheck() fit {
 	startsBehind := e.frames.slice(e.startMs-switchMs, e.plateauStartMs).min(e.bindActing((*frame).ankleGap)) <= -minStanceGap
 	_, hasSwitch := e.findSwitch()
-	return requireAll(e.isBentLeg(), !hasSwitch || !startsBehind, !e.hasJump())
+	return min(e.fitKnee(), requireAll(!hasSwitch || !startsBehind, !e.hasJump()))
 }
 
 // movePeakToJoint returns e with its peak where the raised leg's joint is furthest forward and up.
@@ -148,8 +141,4 @@ func (e event) locateKickPeak() event {
 
 func (e event) locateKneePeak() event {
 	return e.movePeakToJoint(knee)
-}
-
-func countTrue(conditions ...bool) int {
-	return len(slices.DeleteFunc(conditions, func(condition bool) bool { return !condition }))
 }

@@ -69,8 +69,14 @@ var metricDefinitions = map[Metric]metricDefinition{
 	MetricPeakInterval:          {measureInterval: measurePeakInterval},
 }
 
-// minUnfinishedRetractionMs is how long a limb must stay out before the clip ends for that to count as a slow return.
-const minUnfinishedRetractionMs = 1200
+const (
+	// minUnfinishedRetractionMs is how long a limb must stay out before the clip ends to count as a slow return.
+	minUnfinishedRetractionMs = 1000
+	// minKickingLegLength, in L, is the shortest that distance makes a leg look. A shorter one points at the lens.
+	minKickingLegLength = 0.85
+	// stanceHoldRadiusMs leaves out a foot that only passes through its starting position.
+	stanceHoldRadiusMs = 100
+)
 
 // readEachFrame defines a metric that needs no other frame than the measured one.
 func readEachFrame(read limbSignal) func(event, bodySide) signal {
@@ -105,13 +111,17 @@ func readKneeElbowGap(f *frame, side bodySide) float64 {
 	return f.distance(knee, elbow, side) / f.torsoLength
 }
 
+// readAnkleHeight divides by the kicking leg's own length, because a leg near the lens looks longer and so higher.
 func readAnkleHeight(f *frame, side bodySide) float64 {
-	return f.legOffset(ankle, side).Y
+	return f.legOffset(ankle, side).Y / max(f.measureLeg(side)/f.legLength, minKickingLegLength)
 }
 
 func buildStanceReturnError(e event, side bodySide) signal {
 	setupGap := e.setup.median(limbSignal((*frame).ankleGap).bindSide(side))
-	return func(f *frame) float64 { return math.Abs(f.ankleGap(side) - setupGap) }
+	readError := func(f *frame) float64 { return math.Abs(f.ankleGap(side) - setupGap) }
+	return func(f *frame) float64 {
+		return e.frames.sliceAround(f.timeMs, stanceHoldRadiusMs).quantile(0.75, readError)
+	}
 }
 
 // buildHeadRetreat measures against the lead ankle, which stays planted, so that a moving phone does not count.
@@ -145,9 +155,10 @@ func readHipDisplacement(direction r2.Vec) func(event, bodySide) signal {
 	}
 }
 
+// buildFootPivot measures from where the foot pointed most nearly at the target.
 func buildFootPivot(e event, side bodySide) signal {
 	readTurn := func(f *frame) float64 { return -f.footDirection(side) }
-	return subtractBase(readTurn, e.setup.median(readTurn))
+	return subtractBase(readTurn, e.approachFrames().quantile(0.25, readTurn))
 }
 
 func subtractBase(read signal, base float64) signal {
@@ -155,9 +166,9 @@ func subtractBase(read signal, base float64) signal {
 }
 
 func measureRetraction(e event) (startMs, endMs int, isKnown bool) {
-	return e.plateauStartMs, e.endMs, e.hasReturned || e.endMs-e.plateauStartMs >= minUnfinishedRetractionMs
+	return e.arrivalMs, e.endMs, e.hasReturned || e.endMs-e.arrivalMs >= minUnfinishedRetractionMs
 }
 
 func measurePeakInterval(e event) (startMs, endMs int, isKnown bool) {
-	return e.triggerMs, e.plateauStartMs, true
+	return e.triggerMs, e.arrivalMs, true
 }

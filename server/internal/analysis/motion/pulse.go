@@ -10,18 +10,23 @@ const (
 	separationLevel = 0.5
 	// plateauLevel bounds the time that the limb stays out.
 	plateauLevel = 0.85
+	// arrivalLevel marks the impact. On a limb that stays out, the highest frame can be much later.
+	arrivalLevel = 0.95
 )
 
 const (
 	// maxRiseMs bounds the search for the base before a pulse. It allows for a slow beginner's strike.
 	maxRiseMs = 1200
 	// maxFallMs bounds the search for the base after a pulse.
-	maxFallMs = 1000
+	maxFallMs = 1500
 )
+
+// restQuantile is below the median, because the frames of a slow return are among those below separationLevel.
+const restQuantile = 0.3
 
 // pulse is one rise and fall of a signal.
 type pulse struct {
-	startMs, plateauStartMs, peakMs, plateauEndMs, endMs int
+	startMs, plateauStartMs, arrivalMs, peakMs, plateauEndMs, endMs int
 	// height is the rise from the base, and peakValue the signal at peakMs.
 	height, peakValue float64
 	// hasReturned is false when the frames end, or the next pulse starts, before the signal is back at rest.
@@ -84,8 +89,14 @@ func measurePulse(frames window, read signal, peak *frame) pulse {
 	fall := after.slice(p.peakMs, cmp.Or(after.findFirst(isWithdrawn), after.last()).timeMs+maxFallMs)
 	p.height = p.peakValue - rise.min(read)
 
-	// The limb may rest further out than its lowest point before the pulse, which can be a wind-up or a hanging arm.
-	base := selectMiddle(rise.min(read), fall.min(read), p.peakValue-separationLevel*p.height)
+	// The base is where the limb rests, before or after the pulse. Its lowest point can be a wind-up.
+	base := rise.min(read)
+	isAtRest := isBelow(base, separationLevel)
+	for _, flank := range []window{rise, fall} {
+		if rest := flank.filter(isAtRest); len(rest) > 0 {
+			base = max(base, window(rest).quantile(restQuantile, read))
+		}
+	}
 	end := fall.findFirst(isBelow(base, restLevel))
 	p.hasReturned = end != nil
 	p.startMs = cmp.Or(rise.findLast(isBelow(base, restLevel)), peak).timeMs
@@ -94,6 +105,7 @@ func measurePulse(frames window, read signal, peak *frame) pulse {
 	movement := frames.slice(p.startMs, p.endMs)
 	isOnPlateau := func(f *frame) bool { return !isBelow(base, plateauLevel)(f) }
 	p.plateauStartMs = cmp.Or(movement.findFirst(isOnPlateau), peak).timeMs
+	p.arrivalMs = cmp.Or(movement.findFirst(func(f *frame) bool { return !isBelow(base, arrivalLevel)(f) }), peak).timeMs
 	p.plateauEndMs = cmp.Or(movement.findLast(isOnPlateau), peak).timeMs
 	return p
 }

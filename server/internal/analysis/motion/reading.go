@@ -21,11 +21,12 @@ const (
 	landingStartMs, landingEndMs = 100, 500
 	// maxResetMs is the time after the peak that a trainee has to get back to the stance.
 	maxResetMs = 2000
-	// A reset that the clip cuts to less than minResetMs counts only if the feet moved less than maxSettledDrift (L)
-	// in its last settledMs.
-	minResetMs      = 700
-	settledMs       = 130
-	maxSettledDrift = 0.08
+	// A reset that the clip cuts to less than minResetMs counts only if the feet are already within
+	// maxReturnedError (L) of the stance.
+	minResetMs       = 600
+	maxReturnedError = 0.3
+	// minPivotFootLength, in L, is the shortest foot that shows a pivot. A shorter one points at the lens.
+	minPivotFootLength = 0.12
 )
 
 // Reading is the value of a Measurement in one repetition.
@@ -101,7 +102,7 @@ func (e event) selectPhaseFrames(phase Phase) (frames window, isInClip bool) {
 	case PhaseSetup:
 		return e.setup, true
 	case PhaseLoad:
-		return e.frames.slice(e.setup.endMs(), e.peakMs), true
+		return e.frames.slice(e.startMs-punchStepMs, e.peakMs), true
 	case PhaseFollowThrough:
 		return e.frames.slice(e.peakMs, e.peakMs+followThroughMs), true
 	case PhaseHold:
@@ -111,15 +112,14 @@ func (e event) selectPhaseFrames(phase Phase) (frames window, isInClip bool) {
 		return frames, e.frames.endMs() >= e.endMs+landingStartMs
 	case PhaseReset:
 		frames = e.frames.slice(e.endMs, min(max(e.peakMs+maxResetMs, e.endMs+minResetMs), e.nextStartMs))
-		return frames, e.frames.endMs() >= e.endMs+minResetMs || e.hasReturned && e.endsSettled()
+		return frames, e.frames.endMs() >= e.endMs+minResetMs || e.hasReturned && e.endsInStance()
 	default:
 		return e.peakFrames(), true
 	}
 }
 
-func (e event) endsSettled() bool {
-	ending, readGap := e.frames.slice(e.frames.endMs()-settledMs, e.frames.endMs()), e.bindActing((*frame).ankleGap)
-	return ending.max(readGap)-ending.min(readGap) <= maxSettledDrift
+func (e event) endsInStance() bool {
+	return buildStanceReturnError(e, e.actingSide)(e.frames.last()) <= maxReturnedError
 }
 
 func (e event) selectLimb(limb Limb, frames window) bodySide {
@@ -147,9 +147,10 @@ func (e event) selectVisibleFrames(frames window, j joint, side bodySide) []*fra
 			return nil
 		}
 	}
-	visibleFrames := slices.DeleteFunc(slices.Clone(frames), func(f *frame) bool {
-		return readVisibility(f) < minVisibility || !e.isInImage(f.point(j, side))
-	})
+	if j == toe && e.approachFrames().max(limbSignal((*frame).footDirection).bindSide(side)) < minPivotFootLength {
+		return nil
+	}
+	visibleFrames := frames.filter(func(f *frame) bool { return readVisibility(f) >= minVisibility && e.isInImage(f.point(j, side)) })
 	if plausibleFrames := slices.DeleteFunc(slices.Clone(visibleFrames), e.isImplausible); len(plausibleFrames) > 0 {
 		return plausibleFrames
 	}

@@ -7,6 +7,10 @@ const (
 	maxCombinationMs = 2500
 	// maxStrikesPerAction allows for a clip that alternates sides, and for a few misread strikes.
 	maxStrikesPerAction = 3
+	// maxCombinationLength is the most strikes of any limb for each repetition.
+	maxCombinationLength = 5
+	// minRepetitionIntervalMs is shorter than the time between the peaks of a double jab.
+	minRepetitionIntervalMs = 250
 	// maxPauseMs is the longest time in a stance that is taken for a pause between strikes.
 	maxPauseMs = 2500
 )
@@ -53,6 +57,14 @@ func requireAll(conditions ...bool) fit {
 	return match
 }
 
+// fitBetween is ambiguous from minAmbiguous up to minMatch.
+func fitBetween(value, minAmbiguous, minMatch float64) fit {
+	if value >= minAmbiguous && value < minMatch {
+		return ambiguous
+	}
+	return requireAll(value >= minMatch)
+}
+
 // findActions returns the events that are the action, with the action's peak and setup.
 func findActions(events []event, action Action) []event {
 	definition := kindDefinitions[action.Kind]
@@ -65,16 +77,16 @@ func findActions(events []event, action Action) []event {
 		}
 	}
 	candidates = selectByVote(candidates, definition.fitShape)
-	return selectByVote(candidates, func(e event) fit {
-		// A switch already shows that the leg led.
-		if action.Side == SideAny || action.Entry == EntrySwitch {
-			return match
-		}
-		if side := e.identifySide(); side != SideAny {
-			return requireAll(side == action.Side)
-		}
-		return ambiguous
-	})
+	// A switch already shows that the leg led.
+	if action.Side != SideAny && action.Entry != EntrySwitch {
+		candidates = selectByVote(candidates, func(e event) fit {
+			if side := e.identifySide(); side != SideAny {
+				return requireAll(side == action.Side)
+			}
+			return ambiguous
+		})
+	}
+	return removeDuplicates(candidates, minRepetitionIntervalMs, func(e event) float64 { return e.peakValue })
 }
 
 // selectByVote keeps the events that match. People repeat one technique in a clip, so it also keeps the ambiguous
@@ -123,7 +135,7 @@ func prependOpeners(repetitions []Repetition, openers []event) []Repetition {
 			}
 		}
 		if opener != nil {
-			closer.triggerMs, closer.setup = opener.plateauStartMs, opener.setup
+			closer.triggerMs, closer.setup = opener.arrivalMs, opener.setup
 			combinations = append(combinations, Repetition{actions: []event{*opener, closer}})
 			previousPeakMs = closer.peakMs
 		}
@@ -138,7 +150,7 @@ func isOutnumbered(repetitions []Repetition, events []event) bool {
 		return false
 	}
 	part := repetitions[0].lastAction().part
-	var samePartCount, largerPartCount int
+	var smallerPartCount, samePartCount, largerPartCount int
 	for _, e := range events {
 		switch {
 		case !e.isCommittedStrike() || e.findSizeFault(e.movementFrames()) != "":
@@ -146,6 +158,8 @@ func isOutnumbered(repetitions []Repetition, events []event) bool {
 			samePartCount++
 		case e.part > part:
 			largerPartCount++
+		default:
+			smallerPartCount++
 		}
 	}
 	if part == noPart && largerPartCount > 0 {
@@ -154,6 +168,7 @@ func isOutnumbered(repetitions []Repetition, events []event) bool {
 		})
 	}
 	return largerPartCount >= len(repetitions) ||
+		smallerPartCount+samePartCount > maxCombinationLength*len(repetitions) ||
 		samePartCount > maxStrikesPerAction*len(repetitions)*len(repetitions[0].actions)
 }
 
@@ -173,7 +188,7 @@ func describeEvents(events []event) string {
 
 func (e event) identifyFamily() string {
 	switch {
-	case e.part == leg && e.measureShinAngle() < typicalKickShinAngle:
+	case e.part == leg && e.fitKnee() != mismatch:
 		return "knee"
 	case e.part == leg && e.locateKickPeak().fitTeep() == match:
 		return "teep"

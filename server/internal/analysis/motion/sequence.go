@@ -15,6 +15,8 @@ const (
 	interpolationStepMs = 33
 	// scaleWindowMs is long enough to outlast a kick and short enough to follow a walk towards the phone.
 	scaleWindowMs = 3000
+	// scaleStepMs is how often T and L are measured again.
+	scaleStepMs = 200
 	// minUnitPixels keeps T and L positive when the landmarks coincide.
 	minUnitPixels = 1
 )
@@ -35,15 +37,16 @@ func buildSequences(track posetrack.Track) []*sequence {
 	for index, trackFrame := range track.Frames {
 		if index+1 == len(track.Frames) || track.Frames[index+1].TimeMs-trackFrame.TimeMs > maxGapMs {
 			part := posetrack.Track{Width: track.Width, Height: track.Height, Frames: track.Frames[firstIndex : index+1]}
-			sequences = append(sequences, newSequence(part, 1), newSequence(part, -1))
+			s := newSequence(part)
+			sequences = append(sequences, s, s.mirror())
 			firstIndex = index + 1
 		}
 	}
 	return sequences
 }
 
-func newSequence(track posetrack.Track, direction float64) *sequence {
-	s := &sequence{imageWidth: float64(track.Width), imageHeight: float64(track.Height), direction: direction}
+func newSequence(track posetrack.Track) *sequence {
+	s := &sequence{imageWidth: float64(track.Width), imageHeight: float64(track.Height), direction: 1}
 	frames := make(window, len(track.Frames))
 	for index, trackFrame := range track.Frames {
 		frames[index] = s.convertFrame(trackFrame)
@@ -54,10 +57,27 @@ func newSequence(track posetrack.Track, direction float64) *sequence {
 	return s
 }
 
+func (s *sequence) mirror() *sequence {
+	mirrored := &sequence{imageWidth: s.imageWidth, imageHeight: s.imageHeight, direction: -s.direction}
+	for _, f := range s.frames {
+		mirroredFrame := mirrorFrame(*f)
+		mirroredFrame.unfiltered = mirrorFrame(*f.unfiltered)
+		mirrored.frames = append(mirrored.frames, mirroredFrame)
+	}
+	return mirrored
+}
+
+func mirrorFrame(f frame) *frame {
+	for index := range f.points {
+		f.points[index].X *= -1
+	}
+	return &f
+}
+
 func (s *sequence) convertFrame(trackFrame posetrack.Frame) *frame {
 	f := &frame{timeMs: trackFrame.TimeMs}
 	for index, landmark := range trackFrame.Landmarks {
-		f.points[index] = r2.Vec{X: landmark.X * s.imageWidth * s.direction, Y: -landmark.Y * s.imageHeight}
+		f.points[index] = r2.Vec{X: landmark.X * s.imageWidth, Y: -landmark.Y * s.imageHeight}
 		f.visibilities[index] = landmark.Visibility
 	}
 	return f
@@ -69,18 +89,15 @@ func (s *sequence) convertToImage(point r2.Vec) r2.Vec {
 }
 
 func assignUnits(frames window) {
-	readTorsoLength := func(f *frame) float64 { return r2.Norm(r2.Sub(f.midpoint(shoulder), f.midpoint(hip))) }
-	readLegLength := func(f *frame) float64 {
-		// The leg that reads longer is the less foreshortened one.
-		return max(
-			f.distance(hip, knee, left)+f.distance(knee, ankle, left),
-			f.distance(hip, knee, right)+f.distance(knee, ankle, right),
-		)
-	}
+	var measured *frame
 	for _, f := range frames {
-		neighbours := frames.sliceAround(f.timeMs, scaleWindowMs/2)
-		f.torsoLength = max(neighbours.median(readTorsoLength), minUnitPixels)
-		f.legLength = max(neighbours.median(readLegLength), minUnitPixels)
+		if measured == nil || f.timeMs-measured.timeMs >= scaleStepMs {
+			neighbours := frames.sliceAround(f.timeMs, scaleWindowMs/2)
+			measured = f
+			measured.torsoLength = max(neighbours.median((*frame).measureTorso), minUnitPixels)
+			measured.legLength = max(neighbours.median((*frame).measureLongerLeg), minUnitPixels)
+		}
+		f.torsoLength, f.legLength = measured.torsoLength, measured.legLength
 	}
 }
 

@@ -88,13 +88,12 @@ func (w window) quantile(fraction float64, read signal) float64 {
 
 // fraction returns the share of the frames that match.
 func (w window) fraction(matches func(*frame) bool) float64 {
-	matchCount := 0
-	for _, f := range w {
-		if matches(f) {
-			matchCount++
-		}
-	}
-	return float64(matchCount) / float64(len(w))
+	return float64(len(w.filter(matches))) / float64(len(w))
+}
+
+// filter returns the frames that match. It may return none.
+func (w window) filter(matches func(*frame) bool) []*frame {
+	return slices.DeleteFunc(slices.Clone(w), func(f *frame) bool { return !matches(f) })
 }
 
 func (read signal) compareFrames(first, second *frame) int {
