@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ImageUp from 'lucide-react-native/icons/image-up';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
@@ -40,7 +39,7 @@ export function NoVerdictView({ submission }: { submission: LiveSubmission }) {
           <Button label="Done" variant="secondary" onPress={() => router.dismissTo('/')} />
           <Button
             label={ACTION_LABELS[action]}
-            icon={action === 'pickAnother' ? ImageUp : RotateCcw}
+            icon={action === 'pickAnother' ? undefined : RotateCcw}
             isBusy={isBusy}
             onPress={() => runAction(action)}
           />

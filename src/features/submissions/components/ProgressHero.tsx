@@ -2,11 +2,10 @@ import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/shared/ui/Icon';
 import { ProgressRing } from '@/shared/ui/ProgressRing';
-import { Spotlight } from '@/shared/ui/Spotlight';
 import { Text } from '@/shared/ui/Text';
 import { createThemedStyles, radii } from '@/theme';
 
@@ -15,23 +14,19 @@ import { useThumbnailSource } from './SubmissionThumbnail';
 import type { LiveSubmission } from '../domain/submissionSummary';
 import { getUploadPercentage } from '../domain/upload';
 
-const MAX_HEIGHT = 300;
 const RING = { size: 132, strokeWidth: 9, color: 'onDark', trackColor: 'onDarkTrack' } as const;
 const ICON_SIZE = 48;
 
 /** A frame of the clip behind a ring that shows the current stage. */
 export function ProgressHero({ submission }: { submission: LiveSubmission }) {
   const styles = useStyles();
-  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * 0.33);
+  const height = useWindowDimensions().height * 0.3;
   const source = useThumbnailSource(submission.id, submission.thumbnailUrl);
   return (
-    <Spotlight style={[styles.hero, { height }]}>
-      <Image source={source} blurRadius={40} style={StyleSheet.absoluteFill} />
-      <Image source={source} contentFit="contain" style={StyleSheet.absoluteFill} />
-      <View style={styles.scrim}>
-        <StageRing submission={submission} />
-      </View>
-    </Spotlight>
+    <View style={[styles.hero, { height }]}>
+      <Image source={source} contentFit="contain" style={styles.frame} />
+      <StageRing submission={submission} />
+    </View>
   );
 }
 
@@ -73,7 +68,13 @@ function StageRing({ submission: { status, upload } }: { submission: LiveSubmiss
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: { borderRadius: radii.card },
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  hero: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.videoBackdrop,
+    overflow: 'hidden',
+  },
+  frame: { position: 'absolute', inset: 0, opacity: 0.4 },
   ringCenter: { position: 'absolute' },
 }));

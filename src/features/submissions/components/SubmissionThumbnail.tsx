@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import Video from 'lucide-react-native/icons/video';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsOnline } from '@/infrastructure/query/connectivity';
 import { Icon } from '@/shared/ui/Icon';
 import { createThemedStyles, radii } from '@/theme';
 
@@ -21,11 +22,20 @@ export function useThumbnailSource(submissionId: string, thumbnailUrl: string | 
 
 export function SubmissionThumbnail({ submissionId, thumbnailUrl, style }: SubmissionThumbnailProps) {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const source = useThumbnailSource(submissionId, thumbnailUrl);
   return (
     <View aria-hidden style={[styles.thumbnail, style]}>
       <Icon icon={Video} color="onDarkTrack" size={22} />
-      {source && <Image source={source} recyclingKey={submissionId} style={StyleSheet.absoluteFill} />}
+      {/* The key reloads an image that failed while offline. */}
+      {source && (
+        <Image
+          key={String(isOnline)}
+          source={source}
+          recyclingKey={submissionId}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
