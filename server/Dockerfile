@@ -15,7 +15,7 @@ WORKDIR /source
 COPY server/go.mod server/go.sum ./
 RUN go mod download
 COPY server/ ./
-RUN go build -trimpath -o /mongkon ./cmd/mongkon
+RUN go build -o /mongkon ./cmd/mongkon
 
 FROM debian:bookworm-slim
 RUN apt-get update \

@@ -37,8 +37,8 @@ func (p publisher) publishDirectory() Content {
 	return content
 }
 
-func (p publisher) getLesson(lessonID string) Lesson {
-	lesson, err := GetLesson(p.db, lessonID)
+func (p publisher) getJab() Lesson {
+	lesson, err := GetLesson(p.db, "jab")
 	require.NoError(p.t, err)
 	return lesson
 }
@@ -82,7 +82,7 @@ func TestPublishedLessonEqualsItsFiles(t *testing.T) {
 
 	content := p.publishDirectory()
 
-	assert.Equal(t, content.Lessons[0], p.getLesson("jab"))
+	assert.Equal(t, content.Lessons[0], p.getJab())
 }
 
 func TestPublishedStylesEqualTheirFiles(t *testing.T) {
@@ -101,7 +101,7 @@ func TestRepeatedPublishChangesNothing(t *testing.T) {
 
 	p.publishDirectory()
 
-	assert.Equal(t, expected, p.getLesson("jab"))
+	assert.Equal(t, expected, p.getJab())
 }
 
 func TestPublishAppliesEdits(t *testing.T) {
@@ -113,7 +113,7 @@ func TestPublishAppliesEdits(t *testing.T) {
 
 	p.publishDirectory()
 
-	assert.Equal(t, expected, p.getLesson("jab"))
+	assert.Equal(t, expected, p.getJab())
 }
 
 func TestLessonsAreListedInCatalogueOrder(t *testing.T) {
@@ -133,7 +133,7 @@ func TestReplacedVideoGetsNewKeyAndOldKeyStillOpens(t *testing.T) {
 
 	p.publishDirectory()
 
-	assert.Equal(t, newVideo, p.readObject(p.getLesson("jab").VideoKey))
+	assert.Equal(t, newVideo, p.readObject(p.getJab().VideoKey))
 	assert.Equal(t, oldVideo, p.readObject(oldKey))
 }
 

@@ -18,10 +18,10 @@ func (f fixture) getMilestoneStatus(milestoneID string) milestoneStatus {
 	return milestoneStatus{progress: milestone.Progress, target: milestone.Target, isEarned: milestone.EarnedAt != nil}
 }
 
-func buildAttempts(lessonID string, scores ...int) []verdictInput {
+func buildJabAttempts(scores ...int) []verdictInput {
 	var inputs []verdictInput
 	for _, score := range scores {
-		inputs = append(inputs, verdictInput{lessonID: lessonID, score: score})
+		inputs = append(inputs, verdictInput{lessonID: "jab", score: score})
 	}
 	return inputs
 }
@@ -62,12 +62,12 @@ func TestLastVerdictEarnsMilestone(t *testing.T) {
 		verdicts               []verdictInput
 		progressBefore, target int
 	}{
-		"first_verdict":          {buildAttempts("jab", 40), 0, 1},
-		"first_pass":             {buildAttempts("jab", 40, 70), 0, 1},
-		"score_90":               {buildAttempts("jab", 89, 90), 89, 90},
-		"pass_after_three_fails": {buildAttempts("jab", 40, 40, 40, 70), 3, 4},
-		"improve_by_15":          {buildAttempts("jab", 60, 40, 74, 75), 14, 15},
-		"five_passes_in_a_row":   {buildAttempts("jab", 70, 40, 70, 70, 70, 70, 70), 4, 5},
+		"first_verdict":          {buildJabAttempts(40), 0, 1},
+		"first_pass":             {buildJabAttempts(40, 70), 0, 1},
+		"score_90":               {buildJabAttempts(89, 90), 89, 90},
+		"pass_after_three_fails": {buildJabAttempts(40, 40, 40, 70), 3, 4},
+		"improve_by_15":          {buildJabAttempts(60, 40, 74, 75), 14, 15},
+		"five_passes_in_a_row":   {buildJabAttempts(70, 40, 70, 70, 70, 70, 70), 4, 5},
 		"ten_solid_guards":       {buildGuardAttempts(80, 79, 80, 80, 80, 80, 80, 80, 80, 80, 80), 9, 10},
 		"weakness_to_strength":   {buildGuardAttempts(68, 68, 68, 68, 68, 100, 100), 0, 1},
 		"every_weapon":           {buildPasses("jab", "cross", "teep", "knee", "elbow", "check"), 4, 5},

@@ -55,7 +55,7 @@ type Update struct {
 func CreateProfile(tx *gorm.DB, userID uuid.UUID, displayName string) error {
 	profile := Profile{
 		UserID:             userID,
-		DisplayName:        cmp.Or(normaliseDisplayName(displayName), defaultDisplayName),
+		DisplayName:        cmp.Or(normalizeDisplayName(displayName), defaultDisplayName),
 		Stance:             defaultStance,
 		TimeZone:           defaultTimeZone,
 		PastWeaknessScores: map[scoring.Category]int{},
@@ -69,7 +69,7 @@ func CreateProfile(tx *gorm.DB, userID uuid.UUID, displayName string) error {
 // UpdateProfile applies the whole update, or returns apperror.ErrInvalidInput and changes nothing.
 func UpdateProfile(db *gorm.DB, userID uuid.UUID, update Update, now time.Time) error {
 	if update.DisplayName != nil {
-		update.DisplayName = new(normaliseDisplayName(*update.DisplayName))
+		update.DisplayName = new(normalizeDisplayName(*update.DisplayName))
 	}
 	if err := validateUpdate(db, update); err != nil {
 		return err
@@ -114,8 +114,8 @@ func isIANATimeZone(name string) bool {
 	return err == nil && name != "" && name != "Local"
 }
 
-// normaliseDisplayName trims displayName and replaces each run of white space or control characters with one space.
-func normaliseDisplayName(displayName string) string {
+// normalizeDisplayName trims displayName and replaces each run of white space or control characters with one space.
+func normalizeDisplayName(displayName string) string {
 	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
 	return strings.Join(strings.FieldsFunc(displayName, isSeparator), " ")
 }

@@ -27,8 +27,8 @@ type Award struct {
 	Growth Growth
 }
 
-// attempt is a verdict with the state that preceded it.
-type attempt struct {
+// attemptContext is a verdict with the state that preceded it.
+type attemptContext struct {
 	record         VerdictRecord
 	scores         resultScores
 	before         trainingState
@@ -44,7 +44,7 @@ func RecordVerdict(tx *gorm.DB, record VerdictRecord) (Award, error) {
 	if err := lockProfile(tx, record.UserID); err != nil {
 		return Award{}, err
 	}
-	attempt, err := loadAttempt(tx, record)
+	attempt, err := loadAttemptContext(tx, record)
 	if err != nil {
 		return Award{}, err
 	}
@@ -68,23 +68,29 @@ func (record VerdictRecord) isPass() bool {
 	return record.Result.Verdict == scoring.VerdictPass
 }
 
-func loadAttempt(tx *gorm.DB, record VerdictRecord) (attempt, error) {
+func loadAttemptContext(tx *gorm.DB, record VerdictRecord) (attemptContext, error) {
 	before, err := loadTrainingState(tx, record.UserID, record.RecordedAt)
 	if err != nil {
-		return attempt{}, err
+		return attemptContext{}, err
 	}
 	lesson, err := GetLessonState(tx, record.UserID, record.Lesson)
 	if err != nil {
-		return attempt{}, err
+		return attemptContext{}, err
 	}
 	previousResult, err := findLatestLessonResult(tx, record.UserID, record.Lesson.ID)
 	if err != nil {
-		return attempt{}, err
+		return attemptContext{}, err
 	}
-	return attempt{record: record, scores: newResultScores(record), before: before, lesson: lesson, previousResult: previousResult}, nil
+	return attemptContext{
+		record:         record,
+		scores:         newResultScores(record),
+		before:         before,
+		lesson:         lesson,
+		previousResult: previousResult,
+	}, nil
 }
 
-func (attempt attempt) buildXPCalculation() XPCalculation {
+func (attempt attemptContext) buildXPCalculation() XPCalculation {
 	calculation := newXPCalculation(attempt.lesson, attempt.record.isPass())
 	if attempt.before.style != nil {
 		calculation.StyleName = &attempt.before.style.Name
@@ -92,7 +98,7 @@ func (attempt attempt) buildXPCalculation() XPCalculation {
 	return calculation
 }
 
-func (attempt attempt) writeRows(tx *gorm.DB, xp int) error {
+func (attempt attemptContext) writeRows(tx *gorm.DB, xp int) error {
 	record := attempt.record
 	award := xpAward{SubmissionID: record.SubmissionID, UserID: record.UserID, XP: xp, AwardedAt: record.RecordedAt}
 	if err := tx.Create(&award).Error; err != nil {
@@ -110,7 +116,7 @@ func (attempt attempt) writeRows(tx *gorm.DB, xp int) error {
 	return tx.Save(&profile).Error
 }
 
-func (attempt attempt) buildGrowth(after trainingState, milestones []Milestone) Growth {
+func (attempt attemptContext) buildGrowth(after trainingState, milestones []Milestone) Growth {
 	before, previousProgress := attempt.before, attempt.lesson.Progress
 	growth := Growth{
 		XP:              attempt.buildXPCalculation(),
