@@ -7,22 +7,23 @@ import (
 
 // Lengths are in T.
 const (
-	// minElbowTravel is above the sway of a guard.
-	minElbowTravel = 0.25
-	// minElbowAdvance is further out than an elbow in a guard, and committedElbowAdvance is near shoulder height.
-	minElbowAdvance       = -0.05
+	// minArmTravel is above the sway of a guard.
+	minArmTravel = 0.25
+	// minArmAdvance is further out than an elbow in a guard, and committedElbowAdvance is near shoulder height.
+	minArmAdvance         = -0.05
 	committedElbowAdvance = 0.31
 	// minRestClearance is how far a strike goes beyond the arm's usual position. An arm that comes back to the guard
 	// after the other one's strike travels as far, but stops there.
 	minRestClearance = 0.18
 	restRadiusMs     = 2000
 	// committedSpeed, in T per second, is twice that of a hand that steadies a bag.
-	committedSpeed  = 4.5
+	committedSpeed  = 6
 	speedIntervalMs = 100
 	// guardReach is that of a wrist in a tight guard. A hand further back has returned no more than that.
 	guardReach = 0.3
-	// minPunchReach is beyond a wrist in a guard.
-	minPunchReach = 0.52
+	// minPunchReach is beyond a wrist in a guard, and minExtendedReach is beyond a bent arm.
+	minExtendedReach = 0.75
+	minPunchReach    = 0.52
 	// minPunchWristLead and maxElbowWristLead bound how far the wrist is ahead of its elbow.
 	minPunchWristLead = 0.12
 	maxElbowWristLead = 0.1
@@ -46,13 +47,15 @@ const (
 	minStandingHipHeight = 0.68
 	// punchStepMs is how long before the arm moves a step into a punch starts.
 	punchStepMs = 200
+	// minSpeedFraction of the median speed is slower than any strike of one set.
+	minSpeedFraction = 0.42
 	// simultaneousMs is the interval within which the peaks of both arms are one movement.
 	simultaneousMs = 150
 	// minLongGuardMs and maxPunchHoldMs overlap, so that a punch that is left out fails on its return.
 	minLongGuardMs = 600
 	maxPunchHoldMs = 2500
 	// An arm that goes out at under minThrownSpeed (T per second) and stays for over maxPlacedHoldMs is no strike.
-	minThrownSpeed  = 2.8
+	minThrownSpeed  = 5.5
 	maxPlacedHoldMs = 900
 	// minPunchElbowAngle, in degrees, is more open than an arm in a guard.
 	minPunchElbowAngle = 75
@@ -62,7 +65,7 @@ func (s *sequence) detectArmEvents() []event {
 	var events []event
 	for _, side := range bodySides {
 		var sideEvents []event
-		for _, p := range findPulses(s.frames, limbSignal((*frame).elbowAdvance).bindSide(side), minElbowTravel) {
+		for _, p := range findPulses(s.frames, limbSignal((*frame).armAdvance).bindSide(side), minArmTravel) {
 			if e := (event{pulse: p, sequence: s, part: arm, actingSide: side}); e.leavesGuard() {
 				sideEvents = append(sideEvents, e)
 			}
@@ -78,11 +81,24 @@ func (s *sequence) detectArmEvents() []event {
 	for index := range events {
 		e := &events[index]
 		isFastPunch := e.measureSpeed() >= committedSpeed && e.locatePunchPeak().isPunch()
-		isTurnedUppercut := e.measureSpeed() >= minThrownSpeed && e.hasShoulderTurn() && e.isUppercut()
-		e.isTentative = e.peakValue < committedElbowAdvance && !isFastPunch && !isTurnedUppercut
+		isTurnedUppercut := e.measureSpeed() >= committedSpeed/2 && e.hasShoulderTurn() && e.isUppercut()
+		isElbowUp := e.plateauFrames().max(e.bindActing((*frame).elbowAdvance)) >= committedElbowAdvance
+		e.isTentative = !isElbowUp && !isFastPunch && !isTurnedUppercut
 	}
-	// Raising the guard is a tentative movement that does not come back.
-	return slices.DeleteFunc(events, func(e event) bool { return e.isTentative && (e.isHeld() || !e.hasReturned) })
+	// Raising the guard is a short, tentative movement that does not come back.
+	return slices.DeleteFunc(events, func(e event) bool {
+		return e.isTentative && e.measureReach() < minExtendedReach && (e.isHeld() || !e.hasReturned)
+	})
+}
+
+// removeSlowReaches removes the events that are far slower than the clip's strikes, such as a hand on the bag.
+func removeSlowReaches(events []event) []event {
+	speeds := make([]float64, len(events))
+	for index, e := range events {
+		speeds[index] = e.measureSpeed()
+	}
+	slices.Sort(speeds)
+	return slices.DeleteFunc(events, func(e event) bool { return e.measureSpeed() < minSpeedFraction*speeds[len(speeds)/2] })
 }
 
 func (e event) isHeld() bool {
@@ -91,8 +107,8 @@ func (e event) isHeld() bool {
 
 func (e event) leavesGuard() bool {
 	rest := slices.Concat(e.frames.slice(e.startMs-restRadiusMs, e.startMs), e.frames.slice(e.endMs, e.endMs+restRadiusMs))
-	restAdvance := rest.median(e.bindActing((*frame).elbowAdvance))
-	return e.peakValue >= max(minElbowAdvance, restAdvance+minRestClearance)
+	restAdvance := rest.median(e.bindActing((*frame).armAdvance))
+	return e.peakValue >= max(minArmAdvance, restAdvance+minRestClearance)
 }
 
 // isOneArmStrike is false for a squat, a wave, both arms moving together, and a straight arm swung up and down.
@@ -125,9 +141,9 @@ func (e event) hasShoulderTurn() bool {
 	return e.plateauFrames().median(buildShoulderRotation(e, e.actingSide)) >= minPunchRotation
 }
 
-// measureSpeed returns the fastest advance of the elbow, in T per second.
+// measureSpeed returns the fastest rise of armAdvance, in T per second.
 func (e event) measureSpeed() float64 {
-	readAdvance := e.bindActing((*frame).elbowAdvance)
+	readAdvance := e.bindActing((*frame).armAdvance)
 	return e.frames.slice(e.startMs, e.peakMs).max(func(f *frame) float64 {
 		earlier := e.frames.slice(f.timeMs-speedIntervalMs, f.timeMs)[0]
 		return (readAdvance(f) - readAdvance(earlier)) * 1000 / float64(max(f.timeMs-earlier.timeMs, 1))

@@ -4,7 +4,7 @@ import "math"
 
 const (
 	// minStanceGap, in L, is the shortest stance that shows which foot leads.
-	minStanceGap = 0.2
+	minStanceGap = 0.15
 	// maxShoulderConflict, in T, is how far the lead shoulder may read behind the other. More means swapped labels,
 	// unless the view is minObliqueHeadYaw degrees or more off side-on.
 	maxShoulderConflict = 0.15

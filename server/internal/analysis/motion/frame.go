@@ -194,11 +194,16 @@ func (f *frame) raisedLegLift() float64 {
 	return max(f.legLift(left), f.legLift(right), 0)
 }
 
-// elbowAdvance returns how far an elbow is forward and up from its shoulder, in T. Every punch and elbow strike
-// raises it: it is about -0.2 in a guard and 0.5 at full reach.
+// elbowAdvance returns how far an elbow is forward and up from its shoulder, in T. It is
+// about -0.2 in a guard and 0.5 at full reach.
 func (f *frame) elbowAdvance(side bodySide) float64 {
 	offset := f.armOffset(elbow, side)
 	return offset.X + offset.Y
+}
+
+// armAdvance adds the wrist's reach beyond a guard, because a punch at chest height hardly moves the elbow.
+func (f *frame) armAdvance(side bodySide) float64 {
+	return f.elbowAdvance(side) + max(f.wristReach(side)-minPunchReach, 0)
 }
 
 // headRetreat returns how far the nose is behind the mid-hip, in T.

@@ -22,17 +22,18 @@ const (
 	maxHeadYaw = 58
 	// earToNoseRatio is the distance between the ears over the distance from their midpoint to the nose.
 	earToNoseRatio = 1.3
-	// The model turns a face behind gloves the way the chest points. So up to maxCoveredHeadYaw, a strike or a stance
-	// that reaches this far across the image is side-on too.
+	// The model turns a face behind gloves the way the chest points. So two of three weaker signs also show a side-on
+	// view: this much yaw at most, a strike or a stance that reaches across the image, and feet that point along it.
 	maxCoveredHeadYaw = 78
-	minSideOnArmReach = 0.7 // T
-	minSideOnLegReach = 0.7 // L
-	minSideOnStance   = 0.5 // L
+	minSideOnArmReach = 0.7  // T
+	minSideOnLegReach = 0.7  // L
+	minSideOnStance   = 0.5  // L
+	minSideOnFoot     = 0.11 // L
 	// minFrontalShoulderGap, in T, is that of a chest which points at the lens.
 	minFrontalShoulderGap = 0.45
 
-	// maxBoneLength, in T for an arm and in L for a leg, is longer than perspective makes a bone.
-	maxBoneLength = 0.75
+	// Bones, in T for an arm and in L for a leg, are never this long, even with the wrist put at the tip of a glove.
+	maxUpperBoneLength, maxLowerBoneLength = 0.75, 0.95
 	// maxTorsoLengthError is the fraction by which the torso may differ from T.
 	maxTorsoLengthError = 0.35
 	// maxOutlierDistance, in T, is how far a joint may be from its 3-frame median.
@@ -110,14 +111,18 @@ func (f *frame) headYaw() float64 {
 
 func (e event) isSideOn() bool {
 	headYaw := e.allFrames().median((*frame).headYaw)
-	if e.part == arm && e.measureReach() >= minSideOnArmReach || e.part == leg && e.measureReach() >= minSideOnLegReach ||
-		e.setup.median(e.bindActing(readStanceWidth)) >= minSideOnStance {
-		return headYaw <= maxCoveredHeadYaw
-	}
 	// A strike thrown head-on turns the face to the side as it lands.
 	startsHeadOn := e.setup.median((*frame).headYaw) > maxCoveredHeadYaw &&
 		math.Abs(e.setup.median(e.bindActing((*frame).shoulderGap))) >= minFrontalShoulderGap
-	return headYaw <= maxHeadYaw && !startsHeadOn
+	if headYaw <= maxHeadYaw && !startsHeadOn {
+		return true
+	}
+
+	reachesAcross := e.part == arm && e.measureReach() >= minSideOnArmReach ||
+		e.part == leg && e.measureReach() >= minSideOnLegReach ||
+		e.setup.median(e.bindActing(readStanceWidth)) >= minSideOnStance
+	feetPointAlong := e.setup.median(func(f *frame) float64 { return (f.footDirection(left) + f.footDirection(right)) / 2 }) >= minSideOnFoot
+	return reachesAcross && feetPointAlong || headYaw <= maxCoveredHeadYaw && (reachesAcross || feetPointAlong)
 }
 
 // isImplausible reports whether the torso or the acting limb has a length or a jump that no body has.
@@ -128,6 +133,6 @@ func (e event) isImplausible(f *frame) bool {
 		root, middle, end, unit = hip, knee, ankle, f.legLength
 	}
 	return math.Abs(raw.measureTorso()/f.torsoLength-1) > maxTorsoLengthError ||
-		max(raw.distance(root, middle, side), raw.distance(middle, end, side)) > maxBoneLength*unit ||
+		raw.distance(root, middle, side) > maxUpperBoneLength*unit || raw.distance(middle, end, side) > maxLowerBoneLength*unit ||
 		r2.Norm(r2.Sub(raw.point(middle, side), f.point(middle, side))) > maxOutlierDistance*f.torsoLength
 }

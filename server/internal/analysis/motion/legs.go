@@ -13,6 +13,8 @@ const (
 	maxStepLift = 0.55
 	// minStepHipOffset is how far the hips are from the support ankle in a step. In a block or strike they are over it.
 	minStepHipOffset = 0.3
+	// minRaisedKneeHeight, from the mid-hip, is above a thigh that hangs down as the leg swings back to the stance.
+	minRaisedKneeHeight = -0.28
 	// minLegEventMs is less than any leg takes to go up and come down.
 	minLegEventMs = 220
 	// maxDropoutMs is the longest time for which the model loses a raised leg and puts it on the floor.
@@ -48,7 +50,8 @@ func (s *sequence) detectLegEvents() []event {
 	for index := range events {
 		e := &events[index]
 		e.actingSide = selectSide(e.peakFrames(), (*frame).legLift)
-		e.isTentative = e.peakValue <= maxStepLift && e.measureShinAngle() < committedKickShinAngle
+		e.isTentative = e.peakValue <= maxStepLift && e.measureShinAngle() < committedKickShinAngle ||
+			e.plateauFrames().max(e.bindActing(readKneeHeight)) < minRaisedKneeHeight
 	}
 	events = slices.DeleteFunc(events, func(e event) bool { return e.isStep() || e.endMs-e.startMs < minLegEventMs })
 

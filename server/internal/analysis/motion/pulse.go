@@ -11,7 +11,7 @@ const (
 	// plateauLevel bounds the time that the limb stays out.
 	plateauLevel = 0.85
 	// arrivalLevel marks the impact. On a limb that stays out, the highest frame can be much later.
-	arrivalLevel = 0.95
+	arrivalLevel = 0.9
 )
 
 const (

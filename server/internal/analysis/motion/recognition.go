@@ -86,6 +86,9 @@ func findActions(events []event, action Action) []event {
 			return ambiguous
 		})
 	}
+	if definition.part == arm {
+		candidates = removeSlowReaches(candidates)
+	}
 	return removeDuplicates(candidates, minRepetitionIntervalMs, func(e event) float64 { return e.peakValue })
 }
 

@@ -2,6 +2,8 @@ package scoring
 
 import (
 	"fmt"
+	"unicode"
+	"unicode/utf8"
 
 	"mongkon/server/internal/analysis/motion"
 )
@@ -59,6 +61,20 @@ func buildComment(
 		}
 	}
 	return clause + describeCount(technique, matchCount, len(observations), repetitionCount) + "."
+}
+
+// buildTip returns the criterion's correction. For a good score it says first that this is no fault.
+func buildTip(criterion Criterion, row CriterionResult) string {
+	correction := criterion.Wording.selectFault(row.isTooHigh).Tip
+	switch {
+	case row.Score == idealScore:
+		return "Nothing to fix. Now keep it this clean for ten in a row."
+	case classifyScore(criterion, row.Score) == severityNone:
+		firstLetter, byteCount := utf8.DecodeRuneInString(correction)
+		return "Nothing to fix. To sharpen it: " + string(unicode.ToLower(firstLetter)) + correction[byteCount:]
+	default:
+		return correction
+	}
 }
 
 func describeCount(technique motion.Technique, matchCount, visibleCount, repetitionCount int) string {

@@ -95,7 +95,7 @@ func BuildResult(criteria []Criterion, criterionResults []CriterionResult) Resul
 	result.Summary = buildSummary(result)
 
 	tipIndex := selectTipIndex(criterionResults)
-	result.Tip = criteria[tipIndex].Wording.selectFault(criterionResults[tipIndex].isTooHigh).Tip
+	result.Tip = buildTip(criteria[tipIndex], criterionResults[tipIndex])
 	result.TipCriterionID = criteria[tipIndex].ID
 	return result
 }
