@@ -9,9 +9,9 @@ import { type ColorName, createThemedStyles, radii, sizes, useColors } from '@/t
 import { type Clock, useClockValue } from './clock';
 import { clamp } from '../domain/clamp';
 
-const THUMB_SIZE = 12;
-const MARKER_SIZE = 16;
-const TRACK_INSET = MARKER_SIZE / 2;
+const THUMB_WIDTH = 4;
+const MARKER_SIZE = 18;
+const TRACK_INSET = 8;
 /** A touch within this many points of a marker seeks to the marker. */
 const MARKER_TAP_RADIUS = 14;
 /** Smaller movements are the jitter of a tap. */
@@ -92,7 +92,6 @@ export function Scrubber({
         <View style={styles.track}>
           <Animated.View style={[styles.fill, fillStyle]} />
         </View>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
         {markers.map((marker) => (
           <View
             key={marker.timeMs}
@@ -102,6 +101,7 @@ export function Scrubber({
             ]}
           />
         ))}
+        <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </GestureDetector>
   );
@@ -119,9 +119,9 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: colors.onDark },
   thumb: {
     position: 'absolute',
-    left: TRACK_INSET - THUMB_SIZE / 2,
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    left: TRACK_INSET - THUMB_WIDTH / 2,
+    width: THUMB_WIDTH,
+    height: 20,
     borderRadius: radii.pill,
     backgroundColor: colors.onDark,
   },

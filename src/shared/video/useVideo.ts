@@ -13,7 +13,7 @@ interface VideoOptions {
   rate?: number;
   isLooping?: boolean;
   initialTimeMs?: number;
-  /** The video's frames, when known. Every seek and pause then lands on the start of one. */
+  /** The video's frames, read once it has loaded. Every seek and pause then lands on the start of one. */
   frames?: readonly TimedFrame[];
 }
 
@@ -43,7 +43,7 @@ export function useVideo(source: VideoSource, options: VideoOptions): Video {
   const isLoaded = loadedPlayer === player;
 
   function seekTo(timeMs: number) {
-    clock.setState(snapToFrame(frames, timeMs));
+    clock.setState(isLoaded ? snapToFrame(frames, timeMs) : timeMs);
     if (isLoaded) seekPlayer(player, clock.getState());
   }
   const seekToClock = useEffectEvent(() => seekTo(clock.getState()));

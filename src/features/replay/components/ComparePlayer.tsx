@@ -15,7 +15,7 @@ import { StageBadge } from './StageBadge';
 import { useAlignedVideos } from './useAlignedVideos';
 import { useStageHeight } from './useStageHeight';
 import type { PeakWindow } from '../domain/alignment';
-import { calculateBounds } from '../domain/crop';
+import { addHeadroom, calculateBounds } from '../domain/crop';
 import type { ReplayClip } from '../domain/replayClip';
 import { listLandmarks } from '../domain/timeline';
 import { type ReplayMedia, useReplayMedia } from '../queries/useReplayMedia';
@@ -110,7 +110,7 @@ function Pane({
   const { frames, frameSize } = media;
   const { beforeMs, afterMs } = peakWindow;
   const bounds = useMemo(
-    () => calculateBounds(listLandmarks(frames, peakMs - beforeMs, peakMs + afterMs)),
+    () => addHeadroom(calculateBounds(listLandmarks(frames, peakMs - beforeMs, peakMs + afterMs))),
     [frames, peakMs, beforeMs, afterMs],
   );
   return (

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon } from 'react-native-svg';
+import Svg, { Circle, G, Polygon } from 'react-native-svg';
 
 import { useColors } from '@/theme';
 
@@ -15,36 +15,45 @@ interface EvidenceOverlayProps {
   lineWidth: number;
 }
 
-/** A gold ring on the measured joint, and the green region where that joint belongs. */
+/** A gold ring on the measured joint, and the green region where it belongs. Dark outlines suit any footage. */
 export function EvidenceOverlay({ measuredFrame, picture, lineWidth }: EvidenceOverlayProps) {
   const colors = useColors();
   const { landmarks, landmarkIndex, targetPolygon } = measuredFrame;
+  const points = targetPolygon.map((point) => formatPoint(picture, point)).join(' ');
   const landmark = landmarks[landmarkIndex];
   const joint = landmark && projectPoint(picture, landmark);
+  const ring = joint && { cx: joint.x, cy: joint.y, r: lineWidth * RING_RADIUS_RATIO };
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" fill="none">
         {targetPolygon.length > 0 && (
-          <Polygon
-            points={targetPolygon.map((point) => formatPoint(picture, point)).join(' ')}
-            fill={colors.passOnDark}
-            fillOpacity={0.28}
-            stroke={colors.passOnDark}
-            strokeWidth={lineWidth * 0.7}
-            strokeDasharray={[lineWidth * 2, lineWidth * 1.5]}
-            strokeLinejoin="round"
-          />
+          <G strokeLinejoin="round">
+            <Polygon
+              points={points}
+              fill={colors.passOnDark}
+              fillOpacity={0.3}
+              stroke={colors.scrim}
+              strokeWidth={lineWidth * 1.6}
+            />
+            <Polygon
+              points={points}
+              stroke={colors.passOnDark}
+              strokeWidth={lineWidth * 0.8}
+              strokeDasharray={[lineWidth * 2.4, lineWidth * 1.2]}
+            />
+          </G>
         )}
-        {joint && (
-          <Circle
-            cx={joint.x}
-            cy={joint.y}
-            r={lineWidth * RING_RADIUS_RATIO}
-            fill={colors.gold}
-            fillOpacity={0.2}
-            stroke={colors.gold}
-            strokeWidth={lineWidth * 1.1}
-          />
+        {ring && (
+          <G>
+            <Circle
+              {...ring}
+              fill={colors.gold}
+              fillOpacity={0.2}
+              stroke={colors.scrim}
+              strokeWidth={lineWidth * 2.3}
+            />
+            <Circle {...ring} stroke={colors.gold} strokeWidth={lineWidth * 1.3} />
+          </G>
         )}
       </Svg>
     </View>

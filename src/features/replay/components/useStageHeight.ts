@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const SCREEN_HEIGHT_FRACTION = 0.38;
+const SCREEN_HEIGHT_FRACTION = 0.41;
 
 /** The height of the picture above the replay controls. */
 export function useStageHeight(): number {

@@ -28,6 +28,11 @@ test('uncovers no backdrop for a body at the edge of the frame', () => {
   expect(cropToBounds(LANDSCAPE, { ...BODY_BOUNDS, minX: 0, maxX: 0.1 }, VIEW_SIZE).left).toBe(0);
 });
 
+test('gives up some margin to cover a view that is slightly wider than the picture', () => {
+  const bounds = { minX: 0.3, minY: 0.2, maxX: 0.7, maxY: 0.8 };
+  expect(cropToBounds(PORTRAIT, bounds, { width: 250, height: 320 }).width).toBeCloseTo(250);
+});
+
 test('fits the whole frame when there are no points', () => {
   expect(cropToBounds(PORTRAIT, calculateBounds([]), VIEW_SIZE)).toEqual({
     left: 110,

@@ -1,7 +1,10 @@
 import { clamp } from '@/shared/domain/clamp';
 
-/** The head and the gloves reach past the landmarks by less than this fraction of the body's longer side. */
-const MARGIN_FRACTION = 0.13;
+/** Margins as fractions of the body's longer side. The head and the gloves reach past the landmarks. */
+const PREFERRED_MARGIN = 0.13;
+const MIN_MARGIN = 0.08;
+/** As a fraction of the body's height. */
+const HEADROOM = 0.11;
 
 export interface Size {
   width: number;
@@ -38,6 +41,11 @@ export function calculateBounds(points: FramePoint[]): Bounds {
   return bounds;
 }
 
+/** Extends `bounds` upwards, so that a badge at the top of the view does not cover the head. */
+export function addHeadroom(bounds: Bounds): Bounds {
+  return { ...bounds, minY: Math.max(0, bounds.minY - HEADROOM * (bounds.maxY - bounds.minY)) };
+}
+
 /** Centres the span from `min` to `max` in the view, as far as that uncovers no edge of the picture. */
 function calculateOffset(pictureLength: number, viewLength: number, min: number, max: number): number {
   if (pictureLength <= viewLength) return (viewLength - pictureLength) / 2;
@@ -48,11 +56,17 @@ function calculateOffset(pictureLength: number, viewLength: number, min: number,
 export function cropToBounds(frameSize: Size, bounds: Bounds, viewSize: Size): PictureRect {
   const bodyWidth = (bounds.maxX - bounds.minX) * frameSize.width;
   const bodyHeight = (bounds.maxY - bounds.minY) * frameSize.height;
-  const margins = 2 * MARGIN_FRACTION * Math.max(bodyWidth, bodyHeight);
-  const scale = Math.min(
-    viewSize.width / Math.min(bodyWidth + margins, frameSize.width),
-    viewSize.height / Math.min(bodyHeight + margins, frameSize.height),
-  );
+  function calculateScale(margin: number): number {
+    const marginsLength = 2 * margin * Math.max(bodyWidth, bodyHeight);
+    return Math.min(
+      viewSize.width / Math.min(bodyWidth + marginsLength, frameSize.width),
+      viewSize.height / Math.min(bodyHeight + marginsLength, frameSize.height),
+    );
+  }
+  // The margin shrinks where that lets the picture cover the view.
+  const coverScale = Math.max(viewSize.width / frameSize.width, viewSize.height / frameSize.height);
+  const canCover = coverScale <= calculateScale(MIN_MARGIN);
+  const scale = Math.max(calculateScale(PREFERRED_MARGIN), canCover ? coverScale : 0);
   const width = frameSize.width * scale;
   const height = frameSize.height * scale;
   return {

@@ -1,6 +1,6 @@
 import type { AnalysisResult, PoseFrame } from '@/infrastructure/http/api.gen';
 
-import { type Bounds, calculateBounds } from './crop';
+import { addHeadroom, type Bounds, calculateBounds } from './crop';
 import { listEvidencePoints } from './evidence';
 import { listLandmarks } from './timeline';
 
@@ -14,8 +14,9 @@ export function getLeadInTimeMs({ repetitions }: AnalysisResult): number {
 
 /** The part of the frame that holds the body during every rep, and every criterion's evidence. */
 export function calculateRepetitionBounds(result: AnalysisResult, frames: PoseFrame[]): Bounds {
-  return calculateBounds([
+  const points = [
     ...result.repetitions.flatMap(({ startMs, endMs }) => listLandmarks(frames, startMs, endMs)),
     ...result.criterionResults.flatMap((criterion) => listEvidencePoints(criterion, frames)),
-  ]);
+  ];
+  return addHeadroom(calculateBounds(points));
 }

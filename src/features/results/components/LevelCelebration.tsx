@@ -50,7 +50,7 @@ export function LevelCelebration({ submission }: { submission: ScoredSubmission 
               Level {after.level}
             </Text>
             <Text color="onDarkSecondary" align="center">
-              {formatNumber(after.totalXp)} XP earned · {formatNumber(after.nextLevelXp - after.totalXp)} to
+              {formatNumber(after.totalXp)} XP in total · {formatNumber(after.nextLevelXp - after.totalXp)} to
               level {after.level + 1}
             </Text>
           </Animated.View>

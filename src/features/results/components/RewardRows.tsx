@@ -51,9 +51,9 @@ export function UnlockedLessonRow({ id, title }: UnlockedLesson) {
   );
 }
 
-export function MilestoneRow({ id, title }: Milestone) {
+export function MilestoneRow({ id, title, description }: Milestone) {
   return (
-    <RewardRow overline="Milestone" title={title} href="/milestones">
+    <RewardRow overline="Milestone" title={title} description={description} href="/milestones">
       <MilestoneMedal milestoneId={id} isEarned size={PICTURE_SIZE} />
     </RewardRow>
   );
@@ -62,20 +62,31 @@ export function MilestoneRow({ id, title }: Milestone) {
 interface RewardRowProps {
   overline: string;
   title: string;
+  description?: string;
   href: Href;
   /** The picture. */
   children: ReactNode;
 }
 
-function RewardRow({ overline, title, href, children }: RewardRowProps) {
+function RewardRow({ overline, title, description, href, children }: RewardRowProps) {
   return (
-    <Touchable aria-label={`${overline}: ${title}`} onPress={() => router.navigate(href)} style={styles.row}>
+    <Touchable
+      aria-label={`${overline}: ${title}`}
+      accessibilityHint={description}
+      onPress={() => router.navigate(href)}
+      style={styles.row}
+    >
       {children}
       <View style={styles.text}>
         <Text variant="overline" color="primaryText">
           {overline}
         </Text>
         <Text variant="bodyStrong">{title}</Text>
+        {description !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {description}
+          </Text>
+        )}
       </View>
       <Icon icon={ChevronRight} color="textSecondary" size={18} />
     </Touchable>

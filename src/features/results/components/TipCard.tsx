@@ -39,6 +39,6 @@ export function TipCard({ submission, onSelect }: TipCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },
-  frame: { width: '37%', minHeight: 148 },
+  frame: { width: '34%', minHeight: 160 },
   text: { flex: 1, justifyContent: 'center', gap: 2, padding: 14 },
 });

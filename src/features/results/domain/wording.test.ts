@@ -5,7 +5,10 @@ import { formatScoreChange, formatXpCalculation, splitTip } from './wording';
 
 function formatAward(xpAwarded: number, xp: Partial<XpCalculation>) {
   const growth = buildGrowth({ xp: { ...buildGrowth().xp, ...xp } });
-  return formatXpCalculation(buildAnalysisResult({ overallScore: 80, xpAwarded, growth }));
+  return formatXpCalculation(buildAnalysisResult({ overallScore: 80, xpAwarded, growth })).replace(
+    /\s/g,
+    ' ',
+  );
 }
 
 test('takes the first sentence of a tip as its headline', () => {

@@ -13,13 +13,18 @@ export function splitTip(tip: string): { headline: string; detail: string } {
   return { headline: headline.replace(/\.$/, ''), detail: laterSentences.join('. ') };
 }
 
+/** No-break spaces keep the total on one line. */
+function formatTotal(xp: number): string {
+  return `=\u00A0${formatNumber(xp)}\u00A0XP`;
+}
+
 /** "120 base × 86% score × 1.5 Muay Tae = 155 XP". Factors of 1 are left out. */
 export function formatXpCalculation({ overallScore, xpAwarded, growth }: AnalysisResult): string {
   const { kind, baseXp, styleName, styleWeight, multiplier } = growth.xp;
   const factors = [`${formatNumber(baseXp)} base`, `${overallScore}% score`];
   if (styleWeight !== 1) factors.push(`${styleWeight} ${styleName}`);
   if (multiplier !== 1) factors.push(`${Math.round(multiplier * 100)}% ${MULTIPLIER_REASONS[kind]}`);
-  return `${factors.join(' × ')} = ${formatNumber(xpAwarded)} XP`;
+  return `${factors.join(' × ')} ${formatTotal(xpAwarded)}`;
 }
 
 export function formatScoreChange(change: number): string {

@@ -52,10 +52,12 @@ test('compares a first attempt with the coach', async () => {
   expect(screen.getByLabelText('Guard: Coach 95, You 80')).toBeOnTheScreen();
 });
 
-test('plays the reference clip when the coach is selected', async () => {
+test('opens the reference clip at its peak when the coach is selected', async () => {
   await renderCompare([current, buildAttempt(4, 48)]);
   fireEvent.press(screen.getByRole('radio', { name: 'Coach' }));
-  await waitFor(() => expect(getVideoPlayer('reference.mp4')).toBeDefined());
+  const player = await waitFor(() => getVideoPlayer('reference.mp4'));
+  player.finishLoading();
+  expect(player.currentTime).toBeCloseTo(1);
 });
 
 test('compares with the attempt chosen in the sheet', async () => {
