@@ -12,6 +12,11 @@ const MAX_PAGE_COUNT = 5;
 /** SCREENSHOT_VARIANTS=393-light,320-dark limits the run to those directories. */
 const variantFilter = process.env.SCREENSHOT_VARIANTS?.split(',');
 
+/** Unlike requestAnimationFrame, an animation also runs while a test has paused the page's clock. */
+function waitForFrame(page: Page): Promise<void> {
+  return page.evaluate(async () => void (await document.body.animate([], 1).finished));
+}
+
 /** Scrolls the view under the centre of the screen to `pageIndex`. Returns whether it moved. */
 function scrollToPage(page: Page, pageIndex: number): Promise<boolean> {
   return page.evaluate((index) => {
@@ -36,8 +41,10 @@ export async function captureScreen(page: Page, name: string, { isScrolled = fal
     for (const colorScheme of COLOR_SCHEMES) {
       const variant = `${viewport.width}-${colorScheme}`;
       if (variantFilter && !variantFilter.includes(variant)) continue;
-      await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
+      // A render before the next frame, as a resize causes, makes the preview miss the scheme's change event.
+      await waitForFrame(page);
+      await page.setViewportSize(viewport);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.waitForTimeout(LAYOUT_DURATION_MS);
       await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
