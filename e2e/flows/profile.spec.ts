@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createAccount, openSignedIn, submitClip } from '../support/accounts';
+import { createAccount, getTrainedAccount, openSignedIn, submitClip } from '../support/accounts';
 import { getFaultyClipPath } from '../support/clips';
 
 test('acceptance 6: a first pass adds base XP × score × style weight and marks the lesson passed', async ({
@@ -32,6 +32,16 @@ test('a chart point shows its score and opens its submission', async ({ page }) 
   await page.getByText(`${guardResult?.score} · `).click();
 
   await expect(page).toHaveURL(`/submission/${firstSubmission.id}`);
+});
+
+test('a drag across the chart selects the point where it ends', async ({ page }) => {
+  await openSignedIn(page, await getTrainedAccount(), '/category/guard');
+  const points = page.getByRole('group', { name: 'Scores, oldest first' }).getByRole('button');
+  const firstPointLabel = await points.first().getAttribute('aria-label');
+
+  await points.last().dragTo(points.first(), { steps: 10 });
+
+  await expect(page.getByText(String(firstPointLabel).replace(/^Score (\d+),/, '$1 ·'))).toBeVisible();
 });
 
 test('a weakness opens its category, which leads to the lesson that trains it', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCurrentFighterStyle } from '@/features/fighter-style';
 import type { UserProfile } from '@/infrastructure/http/api.gen';
@@ -12,9 +12,13 @@ import { ProgressRing } from '@/shared/ui/ProgressRing';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
+/** On a narrower screen the streak needs the ring's space. */
+const MIN_WINDOW_WIDTH_FOR_RING = 360;
+
 export function LevelSummary({ profile }: { profile: UserProfile }) {
   const fighterStyle = useCurrentFighterStyle();
   const { level, totalXp, nextLevelXp, streakWeeks } = profile;
+  const hasRing = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_RING;
   const fraction = calculateLevelFraction(profile);
 
   return (
@@ -23,11 +27,13 @@ export function LevelSummary({ profile }: { profile: UserProfile }) {
       onPress={() => router.navigate('/profile')}
       style={styles.summary}
     >
-      <ProgressRing fraction={fraction} size={62} strokeWidth={5} color="gold" trackColor="onDarkTrack">
-        <Text aria-hidden variant="headline" color="onDark">
-          {level}
-        </Text>
-      </ProgressRing>
+      {hasRing && (
+        <ProgressRing fraction={fraction} size={62} strokeWidth={5} color="gold" trackColor="onDarkTrack">
+          <Text aria-hidden variant="headline" color="onDark">
+            {level}
+          </Text>
+        </ProgressRing>
+      )}
       <View style={styles.details}>
         <View style={styles.heading}>
           <Text variant="title" color="onDark">

@@ -6,27 +6,20 @@ import { formatShortDate, SubmissionThumbnail } from '@/features/submissions';
 import type { CategoryClip } from '@/infrastructure/http/api.gen';
 import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
-import { Divider } from '@/shared/ui/Divider';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { spacing } from '@/theme';
 
-/** The best and the latest clip side by side, above the comment on the latest. */
-export function CategoryClips({
-  bestClip,
-  latestClip,
-}: {
+interface CategoryClipsProps {
   bestClip: CategoryClip;
   latestClip: CategoryClip;
-}) {
-  const isLatestBest = bestClip.submissionId === latestClip.submissionId;
+}
+
+/** The latest comment goes under the two clips, or beside the best one when that is also the latest. */
+export function CategoryClips({ bestClip, latestClip }: CategoryClipsProps) {
   return (
-    <Card>
-      <View style={styles.tiles}>
-        {!isLatestBest && <ClipTile label="Best" clip={bestClip} />}
-        <ClipTile label={isLatestBest ? 'Latest and best' : 'Latest'} clip={latestClip} />
-      </View>
-      <Divider />
+    <Card style={styles.card}>
+      <ClipTile label="Best" clip={bestClip} />
+      {latestClip.submissionId !== bestClip.submissionId && <ClipTile label="Latest" clip={latestClip} />}
       <View accessible style={styles.comment}>
         <Text variant="overline" color="primaryText">
           Latest comment
@@ -62,10 +55,10 @@ function ClipTile({ label, clip }: { label: string; clip: CategoryClip }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.cardGap },
-  tile: { flex: 1 },
-  picture: { marginBottom: 8 },
-  thumbnail: { width: '100%', height: 160 },
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  tile: { flexBasis: '40%', flexGrow: 1 },
+  picture: { aspectRatio: 0.75, marginBottom: 8 },
+  thumbnail: { width: '100%', height: '100%' },
   label: { position: 'absolute', bottom: 6, left: 6 },
-  comment: { gap: 2 },
+  comment: { flexBasis: '40%', flexGrow: 1, gap: 2 },
 });

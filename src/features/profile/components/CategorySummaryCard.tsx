@@ -53,7 +53,7 @@ export function CategorySummaryCard({ stats, category }: CategorySummaryCardProp
           {averageScore === null ? 'No recent score' : ranking.label}
         </Text>
         <Text>{CATEGORY_DESCRIPTIONS[category]}</Text>
-        {change !== null && <ChangeBadge change={change} suffix="since you started" />}
+        {change !== null && <ChangeBadge change={change} suffix="since starting" />}
       </View>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ProfileStats } from '@/infrastructure/http/api.gen';
+import type { CriterionCategory, ProfileStats, Trend } from '@/infrastructure/http/api.gen';
 import { CRITERION_CATEGORIES } from '@/shared/domain/categories';
 import { Chip } from '@/shared/ui/Chip';
 import { ChipScroller } from '@/shared/ui/ChipScroller';
@@ -8,11 +8,14 @@ import { spacing } from '@/theme';
 
 import { TrendCard } from './TrendCard';
 
-/** The trend card with a choice of category. It starts on the first one that has a score. */
+function selectCategoryWithMostPoints(trends: Trend[]): CriterionCategory {
+  const [longestTrend] = [...trends].sort((first, second) => second.points.length - first.points.length);
+  return longestTrend?.category ?? 'stance';
+}
+
+/** The trend card with a choice of category. */
 export function CategoryTrendsCard({ stats }: { stats: ProfileStats }) {
-  const [selectedCategory, setSelectedCategory] = useState(
-    stats.categories.find(({ averageScore }) => averageScore !== null)?.category ?? 'stance',
-  );
+  const [selectedCategory, setSelectedCategory] = useState(() => selectCategoryWithMostPoints(stats.trends));
   return (
     <TrendCard trends={stats.trends} category={selectedCategory}>
       <ChipScroller label="Category" inset={spacing.cardPadding}>

@@ -17,8 +17,9 @@ function renderGuardTrend() {
   return renderScreen(() => <TrendCard trends={trends} category="guard" />);
 }
 
-function pressPoint(score: number) {
-  fireEvent.press(screen.getByRole('button', { name: new RegExp(`^Score ${score}`) }));
+function activatePoint(score: number) {
+  const point = screen.getByRole('button', { name: new RegExp(`^Score ${score}`) });
+  fireEvent(point, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
 }
 
 function getSelectionLabel() {
@@ -31,28 +32,28 @@ test('selects the latest point at first', () => {
   expect(getSelectionLabel()).toHaveTextContent(/^72/);
 });
 
-test('shows the score of a pressed point', () => {
+test('shows the score of an activated point', () => {
   renderGuardTrend();
 
-  pressPoint(41);
+  activatePoint(41);
 
   expect(getSelectionLabel()).toHaveTextContent(/^41/);
 });
 
 test('opens the selected point’s submission on "Open clip"', () => {
   const { getPathname } = renderGuardTrend();
-  pressPoint(41);
+  activatePoint(41);
 
   fireEvent.press(screen.getByRole('button', { name: 'Open clip' }));
 
   expect(getPathname()).toBe('/submission/earlier');
 });
 
-test('opens a point’s submission on a second press', () => {
+test('opens a point’s submission on a second activation', () => {
   const { getPathname } = renderGuardTrend();
-  pressPoint(41);
+  activatePoint(41);
 
-  pressPoint(41);
+  activatePoint(41);
 
   expect(getPathname()).toBe('/submission/earlier');
 });
@@ -69,7 +70,7 @@ test('says when a point averages several results', () => {
   renderGuardTrend();
   fireEvent.press(screen.getByRole('radio', { name: 'All time' }));
 
-  pressPoint(80);
+  activatePoint(80);
 
   expect(screen.getByText('Average of 3 clips.')).toBeOnTheScreen();
 });

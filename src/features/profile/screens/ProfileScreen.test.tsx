@@ -16,6 +16,7 @@ const stats = buildStats({
   strengths: [{ category: 'extension', averageScore: 90 }],
   weaknesses: [{ category: 'guard', averageScore: 58 }],
   trends: [
+    buildTrend({ category: 'stance', points: [] }),
     buildTrend({ category: 'guard', points: [buildTrendPoint({ score: 58 })] }),
     buildTrend({ category: 'extension', points: [buildTrendPoint({ score: 90 })] }),
   ],
@@ -73,7 +74,7 @@ test.each([
   expect(getPathname()).toBe(expectedPathname);
 });
 
-test('charts the first category that has a score', async () => {
+test('charts the category with the most points at first', async () => {
   await renderWithStats(ProfileScreen, { stats });
 
   expect(screen.getByRole('button', { name: /^Score 58/ })).toBeOnTheScreen();

@@ -53,7 +53,7 @@ function LessonStatistics({ progress: { bestScore, attempts, firstPassAt } }: { 
   return (
     <View style={styles.statistics}>
       <StatisticRow
-        valueVariant="bodyStrong"
+        valueVariant="smallStrong"
         statistics={[
           { label: 'Best score', value: String(bestScore) },
           { label: 'Attempts', value: formatNumber(attempts) },
