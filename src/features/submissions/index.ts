@@ -1,6 +1,5 @@
 export { fetchSubmission } from './api/submissionsApi';
 export { PendingSubmissions } from './components/PendingSubmissions';
-export { SubmissionRow } from './components/SubmissionRow';
 export { SubmissionThumbnail } from './components/SubmissionThumbnail';
 export { VERDICT_LABELS, VerdictBadge } from './components/VerdictBadge';
 export { describeFailure } from './domain/describeFailure';

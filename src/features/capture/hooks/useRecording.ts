@@ -14,7 +14,7 @@ interface RecordingCallbacks {
 }
 
 /** Calls `onTick` with each second from `durationSec` down to 1. Resolves at 0, or when `signal` aborts. */
-function countDown(
+function runCountdown(
   durationSec: number,
   signal: AbortSignal,
   onTick: (remainingSec: number) => void,
@@ -54,7 +54,7 @@ export function useRecording(
 
   async function recordClip(recorder: Recorder, signal: AbortSignal) {
     void playSound('start');
-    void countDown(clipLengthSec, signal, (remainingSec) => setPhase({ name: 'recording', remainingSec }));
+    void runCountdown(clipLengthSec, signal, (remainingSec) => setPhase({ name: 'recording', remainingSec }));
     const clip = await recorder.recordClip(clipLengthSec, signal).catch(() => null);
     const isMounted = recorderRef.current !== null;
 
@@ -74,7 +74,7 @@ export function useRecording(
     const controller = new AbortController();
     controllerRef.current = controller;
 
-    await countDown(countdownSec, controller.signal, (remainingSec) => {
+    await runCountdown(countdownSec, controller.signal, (remainingSec) => {
       setPhase({ name: 'countdown', remainingSec });
       void playSound('countdown');
     });

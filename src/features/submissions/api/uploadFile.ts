@@ -7,7 +7,7 @@ import { getAuthorizationHeader } from '@/infrastructure/http/httpClient';
 export const CHUNK_SIZE_BYTES = 512 * 1024;
 export const STALL_TIMEOUT_MS = 30_000;
 
-/** An expired token, a lost upload (the next attempt recreates it), a timeout, a stale offset, a lock, a rate limit. */
+/** An expired token, a lost upload (the next attempt recreates it), a timeout, a stale offset, a lock or a rate limit. */
 const TRANSIENT_CLIENT_ERROR_STATUSES = [401, 404, 408, 409, 423, 429];
 
 export type UploadResult = 'completed' | 'interrupted' | 'refused';

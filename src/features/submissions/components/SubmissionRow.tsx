@@ -17,11 +17,9 @@ interface SubmissionRowProps {
   submission: SubmissionSummary;
   /** False under a heading that names the day. */
   hasDay?: boolean;
-  /** By default the row opens Submission Detail, or Analysis Progress without a verdict. */
-  onPress?: () => void;
 }
 
-export function SubmissionRow({ submission: listedSubmission, hasDay = true, onPress }: SubmissionRowProps) {
+export function SubmissionRow({ submission: listedSubmission, hasDay = true }: SubmissionRowProps) {
   const submission = applyUploadState(listedSubmission, useUpload(listedSubmission.id));
   const { id, lessonTitle, thumbnailUrl, result, createdAt } = submission;
   const action = selectAction(submission);
@@ -49,9 +47,7 @@ export function SubmissionRow({ submission: listedSubmission, hasDay = true, onP
             )
           }
           hasChevron={!result && !action}
-          onPress={
-            onPress ?? (() => router.push(result ? `/submission/${id}` : `/submission/${id}/progress`))
-          }
+          onPress={() => router.push(result ? `/submission/${id}` : `/submission/${id}/progress`)}
         >
           {!result && (
             <View style={styles.status}>

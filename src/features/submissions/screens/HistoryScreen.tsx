@@ -18,7 +18,7 @@ import { matchesFilters, mergeDrafts, type SubmissionSummary } from '../domain/s
 import { useSubmissionList } from '../queries/useSubmissionList';
 import { useDrafts, useWaitingUploadCount } from '../queue/uploadStore';
 
-function shareDay(submission: SubmissionSummary, neighbour: SubmissionSummary | undefined): boolean {
+function isOnSameDay(submission: SubmissionSummary, neighbour: SubmissionSummary | undefined): boolean {
   return neighbour !== undefined && isSameDay(submission.createdAt, neighbour.createdAt);
 }
 
@@ -72,8 +72,8 @@ export function HistoryScreen() {
           renderItem={({ item, index }) => (
             <HistoryItem
               submission={item}
-              isFirstOfDay={!shareDay(item, submissions[index - 1])}
-              isLastOfDay={!shareDay(item, submissions[index + 1])}
+              isFirstOfDay={!isOnSameDay(item, submissions[index - 1])}
+              isLastOfDay={!isOnSameDay(item, submissions[index + 1])}
             />
           )}
           onEndReached={loadNextPage}

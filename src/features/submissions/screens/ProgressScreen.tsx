@@ -24,7 +24,7 @@ export function ProgressScreen() {
   if (!submission) {
     return (
       <StackScreenLayout title="Your rep">
-        <QueryContent query={query} skeleton={<Skeleton blockHeights={[280, 160]} rowCount={0} />}>
+        <QueryContent query={query} skeleton={<Skeleton blockHeights={[256, 160]} rowCount={0} />}>
           {() => null}
         </QueryContent>
       </StackScreenLayout>
