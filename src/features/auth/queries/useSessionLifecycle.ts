@@ -2,8 +2,8 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 
-import type { FileCache } from '@/infrastructure/device/device';
 import { useDevice } from '@/infrastructure/device/DeviceContext';
+import type { FileCache } from '@/infrastructure/device/fileCache';
 import { persistOptions } from '@/infrastructure/query/queryClient';
 import { loadSession, saveSession, setSession, useSessionStore } from '@/infrastructure/session/sessionStore';
 
