@@ -62,7 +62,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    borderWidth: 1,
+    borderColor: colors.onDarkFill,
+    backgroundColor: colors.videoBackdrop,
   },
   failure: { gap: 4, paddingHorizontal: spacing.pageInset, backgroundColor: colors.videoBackdrop },
 }));
