@@ -22,8 +22,6 @@ const (
 	maxPixelCount = 4096 * 2304
 	// allowedDemuxers covers MP4, MOV, 3GP, Matroska and WebM. None of them opens another file.
 	allowedDemuxers = "mov,matroska"
-	// codecThreadCount is fixed because every decoder thread holds full-size frames.
-	codecThreadCount = "2"
 	// firstVideoStream excludes cover images, which ffmpeg also lists as video streams.
 	firstVideoStream = "V:0"
 
@@ -38,20 +36,21 @@ const (
 const frameSelectionFilter = "setpts=PTS-STARTPTS,select='isnan(prev_selected_t)+gte(t-prev_selected_t,0.026)'"
 
 // buildInputArguments returns the arguments with which ffprobe and ffmpeg open an untrusted file.
-func buildInputArguments(path string) []string {
+// threadCount is never left to ffmpeg, because every decoder thread holds full-size frames.
+func buildInputArguments(path string, threadCount int) []string {
 	return []string{
 		"-loglevel", "error",
 		"-protocol_whitelist", "file",
 		"-format_whitelist", allowedDemuxers,
 		"-max_pixels", strconv.Itoa(maxPixelCount),
-		"-threads", codecThreadCount,
+		"-threads", strconv.Itoa(threadCount),
 		"-i", "file:" + path,
 	}
 }
 
 // buildFilterArguments returns the ffmpeg arguments that send the selected, upright frames of path through filters.
-func buildFilterArguments(path string, filters ...string) []string {
-	return append(buildInputArguments(path),
+func buildFilterArguments(path string, threadCount int, filters ...string) []string {
+	return append(buildInputArguments(path, threadCount),
 		"-nostdin",
 		"-map", "0:"+firstVideoStream,
 		"-filter_threads", "1",

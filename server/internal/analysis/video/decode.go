@@ -13,6 +13,8 @@ import (
 // recording resolution; a person who fills 40% of it fills the landmark model's input.
 const frameHeight = 480
 
+const decodeThreadCount = 2
+
 // Frame is one upright picture of a clip.
 type Frame struct {
 	// TimeMs is the frame's timestamp relative to the clip's first frame.
@@ -30,7 +32,7 @@ func DecodeFrames(ctx context.Context, path string, info Info, handleFrame func(
 
 	// Raw video has no timestamps, so the metadata filter prints them to descriptor 3. It prints tagged frames only.
 	width := roundToEven(float64(frameHeight*info.Width) / float64(info.Height))
-	process := newCommand(ctx, "ffmpeg", append(buildFilterArguments(path,
+	process := newCommand(ctx, "ffmpeg", append(buildFilterArguments(path, decodeThreadCount,
 		fmt.Sprintf("scale=%d:%d:flags=area:out_range=limited,format=yuv420p", width, frameHeight),
 		`settb=1/1000,metadata=add:key=selected:value=1,metadata=print:direct=1:file='pipe\:3'`,
 	), "-f", "rawvideo", "pipe:1"))

@@ -4,7 +4,11 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"strconv"
 )
+
+// transcodeThreadCount leaves the other cores to the analyses that users wait for.
+const transcodeThreadCount = 1
 
 // outputFormat describes an upright SDR copy of a clip. The size limits apply to either orientation.
 type outputFormat struct {
@@ -36,7 +40,7 @@ var thumbnailFormat = outputFormat{
 // toneMapFilter converts HLG or PQ to BT.709 RGB, with HDR reference white (203 cd/m²) as SDR white.
 // It sets the BT.2020 tags first, because zscale refuses a clip that lacks them.
 const toneMapFilter = "setparams=colorspace=bt2020nc:color_primaries=bt2020," +
-	"zscale=transfer=linear:npl=203,format=gbrpf32le,zscale=primaries=bt709," +
+	"zscale=transfer=linear:npl=203:primaries=bt709,format=gbrpf32le," +
 	"tonemap=mobius:desat=0,zscale=transfer=bt709,format=gbrp"
 
 // EncodePlaybackCopy writes an upright SDR H.264 MP4 of at most 720p, without audio or metadata, to outputPath.
@@ -75,10 +79,10 @@ func transcodeClip(ctx context.Context, inputPath, outputPath string, format out
 	filters = append(filters, format.colourFilter, "sidedata=delete")
 
 	_, err = runCommand(ctx, ffmpegTimeout, "ffmpeg", slices.Concat(
-		buildFilterArguments(inputPath, filters...),
+		buildFilterArguments(inputPath, transcodeThreadCount, filters...),
 		format.encoderArguments,
 		[]string{
-			"-threads", codecThreadCount, "-map_metadata", "-1", "-map_chapters", "-1", "-bitexact",
+			"-threads", strconv.Itoa(transcodeThreadCount), "-map_metadata", "-1", "-map_chapters", "-1", "-bitexact",
 			"-y", "file:" + outputPath,
 		},
 	))

@@ -60,7 +60,7 @@ func ProbeClip(ctx context.Context, path string) (Info, error) {
 	if _, err := os.Stat(path); err != nil {
 		return Info{}, fmt.Errorf("probe clip: %w", err)
 	}
-	encoded, err := runCommand(ctx, probeTimeout, "ffprobe", append(buildInputArguments(path),
+	encoded, err := runCommand(ctx, probeTimeout, "ffprobe", append(buildInputArguments(path, 1),
 		"-select_streams", firstVideoStream,
 		"-read_intervals", fmt.Sprintf("%%+#%d", maxPacketCount),
 		"-show_entries", "stream=codec_name,width,height,sample_aspect_ratio,color_transfer"+
