@@ -15,9 +15,6 @@ import (
 // A single repetition is cut from its track with this much time before and after it.
 const excerptLeadInMs, excerptLeadOutMs = 500, 700
 
-// faultExtent puts an edited value this far from the good value of its range to the faulty one.
-const faultExtent = 0.8
-
 // fault is a fault of the table, with the criteria that it should fail.
 type fault struct {
 	name    string
@@ -98,8 +95,7 @@ func (r *report) addRepetitionCounts(name string, intervals [][2]int, repetition
 func (r *report) addExcerpt(name string, excerpt posetrack.Track, rubric scoring.Rubric) {
 	result, err := scoring.ScoreTrack(excerpt, rubric, nil)
 	r.excerptVerdicts.add(err == nil, "%s: %v", name, err)
-	repetitions, _ := motion.DetectRepetitions(excerpt, rubric.Technique)
-	if err != nil || len(repetitions) != 1 {
+	if err != nil {
 		return
 	}
 	for faultIndex, f := range faults {
@@ -108,7 +104,10 @@ func (r *report) addExcerpt(name string, excerpt posetrack.Track, rubric scoring
 			if limit == nil || !before.Passed || before.IsEstimated {
 				continue
 			}
-			edited, _ := trackedit.InjectFault(excerpt, repetitions[0], criterion.Measurement, limit.Good+faultExtent*(limit.Faulty-limit.Good))
+			edited, isInjected := trackedit.InjectFault(excerpt, rubric.Technique, criterion.Measurement, trackedit.SelectFaultyValue(*limit))
+			if !isInjected {
+				continue
+			}
 			after, err := scoring.ScoreTrack(edited, rubric, nil)
 			r.caughtFaults[faultIndex].add(err == nil && !after.CriterionResults[index].Passed, "%s, %s: %v", name, criterion.ID, err)
 		}

@@ -53,7 +53,7 @@ var techniqueLabels = map[string]techniqueLabel{
 	"side_kick":      {[]string{"kick"}, nil},
 	"knee":           {[]string{"knee"}, []string{"straight_knee", "switch_knee"}},
 	"flying_knee":    {[]string{"knee"}, []string{"flying_knee"}},
-	"lead_knee": {[]string{"knee"}, nil},
+	"lead_knee":      {[]string{"knee"}, nil},
 	"check":          {nil, []string{"lead_check"}},
 	"check_and_kick": {[]string{"kick"}, []string{"check_and_counter"}},
 }

@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: knee_height, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: -0.3, good: -0.05, ideal: 0.18 }
+      low: { faulty: -0.27, good: -0.03, ideal: 0.18 }
     wording:
       target: Knee height
       good: Your knee came up to hip height
@@ -85,7 +85,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max, actionIndex: 1 }
     range:
-      low: { faulty: 0.02, good: 0.35, ideal: 0.65 }
+      low: { faulty: 0.02, good: 0.35, ideal: 0.58 }
     wording:
       target: Hip through
       good: Your hip turned right over
@@ -104,7 +104,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak, actionIndex: 1 }
     range:
-      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
+      high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face

@@ -25,9 +25,9 @@ criteria:
     category: extension
     weight: 1
     passThreshold: 60
-    measurement: { metric: elbow_angle, limb: strike, phase: peak, statistic: max }
+    measurement: { metric: elbow_angle, limb: strike, phase: hold, statistic: max }
     range:
-      low: { faulty: 105, good: 165, ideal: 179 }
+      low: { faulty: 105, good: 165, ideal: 177 }
     wording:
       target: Full reach
       good: Your arm reached its full length
@@ -46,7 +46,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: shoulder_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0, good: 0.58, ideal: 1.0 }
+      low: { faulty: 0, good: 0.58, ideal: 0.95 }
     wording:
       target: Shoulder through
       good: Your rear shoulder turned through
@@ -65,7 +65,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
+      high: { ideal: 0.15, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face
@@ -109,7 +109,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: retraction_time_ms }
     range:
-      high: { ideal: 250, good: 450, faulty: 1270 }
+      high: { ideal: 280, good: 450, faulty: 1270 }
     wording:
       target: On the way back
       good: Your hand came straight back

@@ -47,7 +47,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.02, good: 0.35, ideal: 0.65 }
+      low: { faulty: 0.02, good: 0.35, ideal: 0.58 }
     wording:
       target: Hip through
       good: Your hip turned right over
@@ -110,7 +110,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
+      high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face

@@ -50,9 +50,9 @@ criteria:
     category: extension
     weight: 1.5
     passThreshold: 60
-    measurement: { metric: elbow_angle, limb: strike, phase: peak, statistic: max }
+    measurement: { metric: elbow_angle, limb: strike, phase: hold, statistic: max }
     range:
-      low: { faulty: 105, good: 165, ideal: 179 }
+      low: { faulty: 105, good: 165, ideal: 177 }
     wording:
       target: Full reach
       good: Your arm reached its full length
@@ -71,7 +71,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
+      high: { ideal: 0.15, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
@@ -115,7 +115,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: retraction_time_ms }
     range:
-      high: { ideal: 200, good: 400, faulty: 1220 }
+      high: { ideal: 250, good: 400, faulty: 1220 }
     wording:
       target: On the way back
       good: Your hand came straight back

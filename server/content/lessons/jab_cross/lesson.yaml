@@ -26,9 +26,9 @@ criteria:
     category: extension
     weight: 1
     passThreshold: 60
-    measurement: { metric: elbow_angle, limb: strike, phase: peak, statistic: max }
+    measurement: { metric: elbow_angle, limb: strike, phase: hold, statistic: max }
     range:
-      low: { faulty: 105, good: 165, ideal: 179 }
+      low: { faulty: 105, good: 165, ideal: 177 }
     wording:
       target: Full reach
       good: Your jab reached its full length
@@ -66,7 +66,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak, actionIndex: 1 }
     range:
-      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
+      high: { ideal: 0.15, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face

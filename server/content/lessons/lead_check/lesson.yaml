@@ -27,7 +27,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: knee_height, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: -0.3, good: -0.05, ideal: 0.18 }
+      low: { faulty: -0.27, good: -0.03, ideal: 0.18 }
     wording:
       target: Knee height
       good: Your knee came up to hip height

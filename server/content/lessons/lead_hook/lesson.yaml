@@ -96,7 +96,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
+      high: { ideal: 0.15, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face
@@ -115,7 +115,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: retraction_time_ms }
     range:
-      high: { ideal: 200, good: 420, faulty: 1320 }
+      high: { ideal: 250, good: 420, faulty: 1320 }
     wording:
       target: On the way back
       good: Your hand came straight back

@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.06, good: 0.27, ideal: 0.65 }
+      low: { faulty: 0.04, good: 0.3, ideal: 0.58 }
     wording:
       target: Hip through
       good: Your hip turned in behind the kick
@@ -47,7 +47,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: support_foot_pivot_ratio, limb: support, phase: hold, statistic: max }
     range:
-      low: { faulty: -0.03, good: 0.1, ideal: 0.4 }
+      low: { faulty: -0.1, good: 0.16, ideal: 0.42 }
     wording:
       target: Toes turned out
       good: Your standing foot turned with the kick
@@ -91,7 +91,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
+      high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face

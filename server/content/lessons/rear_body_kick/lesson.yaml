@@ -28,7 +28,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: hip_rotation_ratio, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: 0.02, good: 0.35, ideal: 0.65 }
+      low: { faulty: 0.02, good: 0.35, ideal: 0.58 }
     wording:
       target: Hip through
       good: Your hip turned right over
@@ -47,7 +47,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: support_foot_pivot_ratio, limb: support, phase: hold, statistic: max }
     range:
-      low: { faulty: -0.08, good: 0.2, ideal: 0.52 }
+      low: { faulty: -0.08, good: 0.2, ideal: 0.48 }
     wording:
       target: Toes turned out
       good: Your standing foot turned with the kick
@@ -91,7 +91,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: knee_angle, limb: support, phase: peak, statistic: max }
     range:
-      low: { faulty: 115, good: 165, ideal: 180 }
+      low: { faulty: 115, good: 165, ideal: 178 }
     wording:
       target: Straight standing leg
       good: You stood tall on your standing leg
@@ -110,7 +110,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
+      high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face

@@ -27,7 +27,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: elbow_angle, limb: strike, phase: peak }
     range:
-      low: { faulty: 25, good: 55, ideal: 78 }
+      low: { faulty: 38, good: 60, ideal: 78 }
       high: { ideal: 98, good: 120, faulty: 155 }
     wording:
       target: Bent arm
@@ -90,7 +90,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.1, good: 0.33, faulty: 0.98 }
+      high: { ideal: 0.15, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face

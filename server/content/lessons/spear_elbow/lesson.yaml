@@ -46,8 +46,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: elbow_height, limb: strike, phase: peak, statistic: max }
     range:
-      low: { faulty: -0.3, good: 0, ideal: 0.14 }
-      high: { ideal: 0.28, good: 0.45, faulty: 0.7 }
+      low: { faulty: -0.25, good: 0, ideal: 0.14 }
     wording:
       target: Elbow height
       good: Your elbow pointed at the face
@@ -57,11 +56,6 @@ criteria:
         clear: Your elbow aimed at the chest
         severe: Your elbow pointed at the floor
         tip: Aim it at the face. Put your lead hand behind your ear and look along the elbow.
-      high:
-        slight: Your elbow aimed a little high
-        clear: Your elbow aimed over their head
-        severe: Your elbow pointed at the ceiling
-        tip: Point it forward. Keep the elbow level with your own eyes.
 
   - id: guard
     title: Rear hand covers

@@ -84,7 +84,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: knee_angle, limb: support, phase: peak, statistic: max }
     range:
-      low: { faulty: 115, good: 165, ideal: 180 }
+      low: { faulty: 115, good: 165, ideal: 178 }
     wording:
       target: Straight standing leg
       good: You stood tall on your standing leg
@@ -103,7 +103,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
+      high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your lead hand stayed by your face

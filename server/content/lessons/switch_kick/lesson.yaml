@@ -109,7 +109,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: wrist_drop, limb: guard, phase: peak }
     range:
-      high: { ideal: 0.05, good: 0.35, faulty: 1.05 }
+      high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
       good: Your rear hand stayed by your face

@@ -25,15 +25,15 @@ const (
 	minExtendedReach = 0.75
 	minPunchReach    = 0.52
 	// minPunchWristLead and maxElbowWristLead bound how far the wrist is ahead of its elbow.
-	minPunchWristLead = 0.12
+	minPunchWristLead = 0.05
 	maxElbowWristLead = 0.1
 	// minPunchHeight and maxStrikeHeight bound the wrist's height over the shoulders. A wave is higher, a swing lower.
 	minPunchHeight, maxStrikeHeight = -0.6, 0.8
 	// minUppercutRise is how far the wrist climbs, and minUppercutForearm how far it ends above its elbow.
-	minUppercutRise    = 0.2
+	minUppercutRise    = 0.15
 	minUppercutForearm = 0.2
 	// minUppercutHeight is how far above the shoulders the wrist ends.
-	minUppercutHeight = 0.1
+	minUppercutHeight = 0.02
 	// minArmDifference is how much a striking arm's shape differs from the other arm's.
 	minArmDifference = 0.22
 	// minPunchRotation is the shoulder turn that shows a punch when the model lays the hidden arm along it.
@@ -49,6 +49,8 @@ const (
 	punchStepMs = 200
 	// minSpeedFraction of the median speed is slower than any strike of one set.
 	minSpeedFraction = 0.42
+	// maxArmDropoutMs is the longest time for which the model loses an outstretched arm.
+	maxArmDropoutMs = 100
 	// simultaneousMs is the interval within which the peaks of both arms are one movement.
 	simultaneousMs = 150
 	// minLongGuardMs and maxPunchHoldMs overlap, so that a punch that is left out fails on its return.
@@ -58,37 +60,45 @@ const (
 	minThrownSpeed  = 5.5
 	maxPlacedHoldMs = 900
 	// minPunchElbowAngle, in degrees, is more open than an arm in a guard.
-	minPunchElbowAngle = 75
+	minPunchElbowAngle = 70
 )
 
 func (s *sequence) detectArmEvents() []event {
-	var events []event
-	for _, side := range bodySides {
-		var sideEvents []event
-		for _, p := range findPulses(s.frames, limbSignal((*frame).armAdvance).bindSide(side), minArmTravel) {
-			if e := (event{pulse: p, sequence: s, part: arm, actingSide: side}); e.leavesGuard() {
-				sideEvents = append(sideEvents, e)
-			}
-		}
-		events = append(events, linkEvents(sideEvents, punchStepMs)...)
-	}
-	events = slices.DeleteFunc(events, func(e event) bool { return !e.isOneArmStrike() })
-	// When the model lays the hidden arm along the striking one, the striking one has its shoulder forward.
+	events := slices.Concat(s.detectEventsOfArm(left), s.detectEventsOfArm(right))
 	sortEvents(events)
-	events = removeDuplicates(events, simultaneousMs, func(e event) float64 {
-		return e.peakValue + e.peakFrames().median(e.bindActing((*frame).shoulderGap))/2
+	// When the model lays the hidden arm along the striking one, the real one is more visible and has its
+	// shoulder forward.
+	return removeDuplicates(events, simultaneousMs, func(e event) float64 {
+		peak := e.peakFrames()
+		return e.peakValue + peak.median(e.bindActing((*frame).shoulderGap))/2 + peak.median(e.bindActing((*frame).armVisibility))
 	})
-	for index := range events {
-		e := &events[index]
-		isFastPunch := e.measureSpeed() >= committedSpeed && e.locatePunchPeak().isPunch()
-		isTurnedUppercut := e.measureSpeed() >= committedSpeed/2 && e.hasShoulderTurn() && e.isUppercut()
-		isElbowUp := e.plateauFrames().max(e.bindActing((*frame).elbowAdvance)) >= committedElbowAdvance
-		e.isTentative = !isElbowUp && !isFastPunch && !isTurnedUppercut
+}
+
+func (s *sequence) detectEventsOfArm(side bodySide) []event {
+	var events []event
+	readAdvance := s.frames.bridgeDips(limbSignal((*frame).armAdvance).bindSide(side), maxArmDropoutMs)
+	for _, p := range findPulses(s.frames, readAdvance, minArmTravel) {
+		if e := (event{pulse: p, sequence: s, part: arm, actingSide: side}); e.leavesGuard() {
+			events = append(events, e)
+		}
 	}
-	// Raising the guard is a short, tentative movement that does not come back.
-	return slices.DeleteFunc(events, func(e event) bool {
-		return e.isTentative && e.measureReach() < minExtendedReach && (e.isHeld() || !e.hasReturned)
-	})
+	events = slices.DeleteFunc(linkEvents(events, punchStepMs), func(e event) bool { return !e.isOneArmStrike() })
+	for index, e := range events {
+		events[index].isTentative = !e.isCommittedArmStrike()
+	}
+	return linkEventsByCommitment(slices.DeleteFunc(events, event.isGuardRaise), punchStepMs)
+}
+
+func (e event) isCommittedArmStrike() bool {
+	isElbowUp := e.plateauFrames().max(e.bindActing((*frame).elbowAdvance)) >= committedElbowAdvance
+	isFastPunch := e.measureSpeed() >= committedSpeed && e.locatePunchPeak().isPunch()
+	isTurnedUppercut := e.measureSpeed() >= committedSpeed/2 && e.hasShoulderTurn() && e.isUppercut()
+	return isElbowUp || isFastPunch || isTurnedUppercut
+}
+
+// isGuardRaise reports whether a bent arm goes up and stays there.
+func (e event) isGuardRaise() bool {
+	return e.measureReach() < minExtendedReach && (e.isHeld() || e.isTentative && !e.hasReturned)
 }
 
 // removeSlowReaches removes the events that are far slower than the clip's strikes, such as a hand on the bag.
@@ -192,7 +202,8 @@ func (e event) fitLongGuard() fit {
 // locatePunchPeak returns e with the timings of the wrist, which comes back to the guard before the elbow settles.
 func (e event) locatePunchPeak() event {
 	readReach := func(f *frame) float64 { return max(f.wristReach(e.actingSide), guardReach) }
-	e.pulse = measurePulse(e.frames.slice(e.setup.startMs(), e.nextStartMs), readReach, e.movementFrames().findMax(readReach))
+	peak := e.movementFrames().findMax(readReach)
+	e.pulse = measurePulse(e.frames.slice(e.setup.startMs(), e.nextStartMs), e.frames.bridgeDips(readReach, maxArmDropoutMs), peak)
 	return e
 }
 

@@ -58,6 +58,12 @@ func linkEvents(events []event, leadInMs int) []event {
 	return events
 }
 
+// linkEventsByCommitment links the committed events apart from the others, so that no feint cuts a setup short.
+func linkEventsByCommitment(events []event, leadInMs int) []event {
+	tentative, committed := partitionEvents(events, func(e event) bool { return e.isTentative })
+	return slices.Concat(linkEvents(committed, leadInMs), linkEvents(tentative, leadInMs))
+}
+
 // removeOverlapping removes the events whose peak is within marginMs of a committed event of others.
 func removeOverlapping(events, others []event, marginMs int) []event {
 	return slices.DeleteFunc(events, func(e event) bool { return isDuringCommitted(others, e.peakMs, marginMs) })
@@ -81,6 +87,17 @@ func removeDuplicates(events []event, intervalMs int, measureStrength func(event
 		}
 	}
 	return kept
+}
+
+func partitionEvents(events []event, matches func(event) bool) (matching, others []event) {
+	for _, e := range events {
+		if matches(e) {
+			matching = append(matching, e)
+		} else {
+			others = append(others, e)
+		}
+	}
+	return matching, others
 }
 
 func sortEvents(events []event) {

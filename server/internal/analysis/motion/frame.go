@@ -46,6 +46,8 @@ type frame struct {
 	timeMs       int
 	points       [posetrack.LandmarkCount]r2.Vec
 	visibilities [posetrack.LandmarkCount]float64
+	// isSwapped marks the joints whose sides repairSwaps exchanged.
+	isSwapped [posetrack.LandmarkCount]bool
 	// torsoLength and legLength are medians over scaleWindowMs. They are the units T and L.
 	torsoLength, legLength float64
 	// unfiltered is this frame before the median filter, which would cut a one-frame peak.
@@ -64,6 +66,14 @@ func (read limbSignal) bindSide(side bodySide) signal {
 
 func (f *frame) point(j joint, side bodySide) r2.Vec {
 	return f.points[j.landmarkIndex(side)]
+}
+
+// trackIndex returns the index that a joint has in the pose track, which the replay draws unrepaired.
+func (f *frame) trackIndex(j joint, side bodySide) int {
+	if f.isSwapped[j] {
+		return j.landmarkIndex(side.opposite())
+	}
+	return j.landmarkIndex(side)
 }
 
 func (f *frame) midpoint(j joint) r2.Vec {

@@ -32,8 +32,8 @@ const (
 	// minFrontalShoulderGap, in T, is that of a chest which points at the lens.
 	minFrontalShoulderGap = 0.45
 
-	// Bones, in T for an arm and in L for a leg, are never this long, even with the wrist put at the tip of a glove.
-	maxUpperBoneLength, maxLowerBoneLength = 0.75, 0.95
+	// Perspective never makes a limb or its upper bone this long, in T for an arm and in L for a leg.
+	maxLimbLength, maxUpperBoneLength = 1.42, 0.75
 	// maxTorsoLengthError is the fraction by which the torso may differ from T.
 	maxTorsoLengthError = 0.35
 	// maxOutlierDistance, in T, is how far a joint may be from its 3-frame median.
@@ -122,7 +122,8 @@ func (e event) isSideOn() bool {
 		e.part == leg && e.measureReach() >= minSideOnLegReach ||
 		e.setup.median(e.bindActing(readStanceWidth)) >= minSideOnStance
 	feetPointAlong := e.setup.median(func(f *frame) float64 { return (f.footDirection(left) + f.footDirection(right)) / 2 }) >= minSideOnFoot
-	return reachesAcross && feetPointAlong || headYaw <= maxCoveredHeadYaw && (reachesAcross || feetPointAlong)
+	isFaceTurned := min(headYaw, e.plateauFrames().median((*frame).headYaw)) <= maxCoveredHeadYaw
+	return reachesAcross && feetPointAlong || isFaceTurned && (reachesAcross || feetPointAlong)
 }
 
 // isImplausible reports whether the torso or the acting limb has a length or a jump that no body has.
@@ -133,6 +134,7 @@ func (e event) isImplausible(f *frame) bool {
 		root, middle, end, unit = hip, knee, ankle, f.legLength
 	}
 	return math.Abs(raw.measureTorso()/f.torsoLength-1) > maxTorsoLengthError ||
-		raw.distance(root, middle, side) > maxUpperBoneLength*unit || raw.distance(middle, end, side) > maxLowerBoneLength*unit ||
+		raw.distance(root, middle, side) > maxUpperBoneLength*unit ||
+		raw.distance(root, middle, side)+raw.distance(middle, end, side) > maxLimbLength*unit ||
 		r2.Norm(r2.Sub(raw.point(middle, side), f.point(middle, side))) > maxOutlierDistance*f.torsoLength
 }

@@ -13,8 +13,8 @@ const (
 	maxStepLift = 0.55
 	// minStepHipOffset is how far the hips are from the support ankle in a step. In a block or strike they are over it.
 	minStepHipOffset = 0.3
-	// minRaisedKneeHeight, from the mid-hip, is above a thigh that hangs down as the leg swings back to the stance.
-	minRaisedKneeHeight = -0.28
+	// A leg that swings back to the stance lifts its heel again, with its knee under the hips.
+	maxReturnSwingLift, maxReturnSwingReach = 0.8, 0.12
 	// minLegEventMs is less than any leg takes to go up and come down.
 	minLegEventMs = 220
 	// maxDropoutMs is the longest time for which the model loses a raised leg and puts it on the floor.
@@ -34,8 +34,8 @@ const (
 	raisedLegLiftFraction = 0.7
 )
 
-// ambiguousTeepEvidence bounds the evidence, on each side of 0, within which a kick may be a teep or a round kick.
-const ambiguousTeepEvidence = 1.4
+// Values of measureTeepEvidence. From the first to the last, a kick may be a teep or a round kick.
+const minTeepEvidence, evenTeepEvidence, maxRoundKickEvidence = -0.6, 0.5, 1.7
 
 func (s *sequence) detectLegEvents() []event {
 	var events []event
@@ -51,13 +51,10 @@ func (s *sequence) detectLegEvents() []event {
 		e := &events[index]
 		e.actingSide = selectSide(e.peakFrames(), (*frame).legLift)
 		e.isTentative = e.peakValue <= maxStepLift && e.measureShinAngle() < committedKickShinAngle ||
-			e.plateauFrames().max(e.bindActing(readKneeHeight)) < minRaisedKneeHeight
+			e.peakValue <= maxReturnSwingLift && e.measureReach() < maxReturnSwingReach
 	}
 	events = slices.DeleteFunc(events, func(e event) bool { return e.isStep() || e.endMs-e.startMs < minLegEventMs })
-
-	committed := slices.DeleteFunc(slices.Clone(events), func(e event) bool { return e.isTentative })
-	tentative := slices.DeleteFunc(events, func(e event) bool { return !e.isTentative })
-	return slices.Concat(linkEvents(committed, stepMs), linkEvents(tentative, stepMs))
+	return linkEventsByCommitment(events, stepMs)
 }
 
 // isContinuationOf reports whether e follows previous at once, on the same support foot.
@@ -107,11 +104,11 @@ func (e event) measureTeepEvidence() float64 {
 }
 
 func (e event) fitTeep() fit {
-	return min(e.fitKick(), fitBetween(e.measureTeepEvidence(), -ambiguousTeepEvidence, 0))
+	return min(e.fitKick(), fitBetween(e.measureTeepEvidence(), minTeepEvidence, evenTeepEvidence))
 }
 
 func (e event) fitRoundKick() fit {
-	return min(e.fitKick(), fitBetween(-e.measureTeepEvidence(), -ambiguousTeepEvidence, 0))
+	return min(e.fitKick(), fitBetween(e.measureTeepEvidence(), evenTeepEvidence, maxRoundKickEvidence).invert())
 }
 
 func (e event) fitKick() fit {
@@ -119,7 +116,7 @@ func (e event) fitKick() fit {
 }
 
 func (e event) fitKnee() fit {
-	return match - e.fitKick()
+	return e.fitKick().invert()
 }
 
 func (e event) fitCheck() fit {

@@ -18,11 +18,11 @@ const (
 	// maxRiseMs bounds the search for the base before a pulse. It allows for a slow beginner's strike.
 	maxRiseMs = 1200
 	// maxFallMs bounds the search for the base after a pulse.
-	maxFallMs = 1500
+	maxFallMs = 1800
 )
 
 // restQuantile is below the median, because the frames of a slow return are among those below separationLevel.
-const restQuantile = 0.3
+const restQuantile = 0.15
 
 // pulse is one rise and fall of a signal.
 type pulse struct {
@@ -92,10 +92,11 @@ func measurePulse(frames window, read signal, peak *frame) pulse {
 	// The base is where the limb rests, before or after the pulse. Its lowest point can be a wind-up.
 	base := rise.min(read)
 	isAtRest := isBelow(base, separationLevel)
-	for _, flank := range []window{rise, fall} {
-		if rest := flank.filter(isAtRest); len(rest) > 0 {
-			base = max(base, window(rest).quantile(restQuantile, read))
-		}
+	if restBefore := rise.filter(isAtRest); len(restBefore) > 0 {
+		base = window(restBefore).median(read)
+	}
+	if restAfter := fall.filter(isAtRest); len(restAfter) > 0 {
+		base = max(base, window(restAfter).quantile(restQuantile, read))
 	}
 	end := fall.findFirst(isBelow(base, restLevel))
 	p.hasReturned = end != nil

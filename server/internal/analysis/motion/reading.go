@@ -35,6 +35,8 @@ type Reading struct {
 	// TimeMs is the time of the frame that shows the value, and LandmarkIndex the joint to look at in it.
 	TimeMs        int
 	LandmarkIndex int
+	// ActionStartMs is the time at which the measured action of a combination starts.
+	ActionStartMs int
 
 	sample sample
 	target targetShape
@@ -64,7 +66,8 @@ func (repetition Repetition) Measure(measurement Measurement) (reading Reading, 
 	return Reading{
 		Value:         read(f),
 		TimeMs:        f.timeMs,
-		LandmarkIndex: definition.joint.landmarkIndex(side),
+		LandmarkIndex: f.trackIndex(definition.joint, side),
+		ActionStartMs: e.startMs,
 		sample:        sample{event: e, frame: f, side: side, position: f.point(definition.joint, side), value: read(f)},
 		target:        definition.target,
 	}, true
@@ -89,10 +92,12 @@ func (reading Reading) BuildTargetPolygon(minValue, maxValue float64) [][2]float
 func (e event) measureDuration(definition metricDefinition) (Reading, bool) {
 	startMs, endMs, isKnown := definition.measureInterval(e)
 	actingJoint := map[bodyPart]joint{noPart: shoulder, torso: shoulder, arm: wrist, leg: ankle}[e.part]
+	f := e.frames.slice((startMs+endMs)/2, endMs)[0]
 	return Reading{
 		Value:         float64(endMs - startMs),
-		TimeMs:        e.frames.slice((startMs+endMs)/2, endMs).startMs(),
-		LandmarkIndex: actingJoint.landmarkIndex(e.actingSide),
+		TimeMs:        f.timeMs,
+		LandmarkIndex: f.trackIndex(actingJoint, e.actingSide),
+		ActionStartMs: e.startMs,
 	}, isKnown
 }
 

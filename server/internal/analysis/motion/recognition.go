@@ -24,6 +24,10 @@ const (
 	match
 )
 
+func (f fit) invert() fit {
+	return match - f
+}
+
 // kindDefinition says how an ActionKind is recognised. No rule may exclude a fault that a criterion scores.
 type kindDefinition struct {
 	part       bodyPart
@@ -79,17 +83,27 @@ func findActions(events []event, action Action) []event {
 	candidates = selectByVote(candidates, definition.fitShape)
 	// A switch already shows that the leg led.
 	if action.Side != SideAny && action.Entry != EntrySwitch {
-		candidates = selectByVote(candidates, func(e event) fit {
-			if side := e.identifySide(); side != SideAny {
-				return requireAll(side == action.Side)
-			}
-			return ambiguous
-		})
+		candidates = selectBySide(candidates, action.Side)
 	}
 	if definition.part == arm {
 		candidates = removeSlowReaches(candidates)
 	}
 	return removeDuplicates(candidates, minRepetitionIntervalMs, func(e event) float64 { return e.peakValue })
+}
+
+// selectBySide keeps the events of the lead or the rear limb. Each arm votes alone, because a combination uses both.
+// The legs vote together, because the model can swap their labels for a whole kick.
+func selectBySide(events []event, expectedSide Side) []event {
+	fitSide := func(e event) fit {
+		if side := e.identifySide(); side != SideAny {
+			return requireAll(side == expectedSide)
+		}
+		return ambiguous
+	}
+	leftArmEvents, otherEvents := partitionEvents(events, func(e event) bool { return e.part == arm && e.actingSide == left })
+	selected := slices.Concat(selectByVote(leftArmEvents, fitSide), selectByVote(otherEvents, fitSide))
+	sortEvents(selected)
+	return selected
 }
 
 // selectByVote keeps the events that match. People repeat one technique in a clip, so it also keeps the ambiguous

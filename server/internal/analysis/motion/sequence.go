@@ -46,15 +46,12 @@ func buildSequences(track posetrack.Track) []*sequence {
 }
 
 func newSequence(track posetrack.Track) *sequence {
-	s := &sequence{imageWidth: float64(track.Width), imageHeight: float64(track.Height), direction: 1}
-	frames := make(window, len(track.Frames))
-	for index, trackFrame := range track.Frames {
-		frames[index] = s.convertFrame(trackFrame)
+	return &sequence{
+		frames:      interpolateGaps(filterFrames(convertFrames(track))),
+		imageWidth:  float64(track.Width),
+		imageHeight: float64(track.Height),
+		direction:   1,
 	}
-	assignUnits(frames)
-	repairSwaps(frames)
-	s.frames = filterFrames(interpolateGaps(frames))
-	return s
 }
 
 func (s *sequence) mirror() *sequence {
@@ -74,13 +71,20 @@ func mirrorFrame(f frame) *frame {
 	return &f
 }
 
-func (s *sequence) convertFrame(trackFrame posetrack.Frame) *frame {
-	f := &frame{timeMs: trackFrame.TimeMs}
-	for index, landmark := range trackFrame.Landmarks {
-		f.points[index] = r2.Vec{X: landmark.X * s.imageWidth, Y: -landmark.Y * s.imageHeight}
-		f.visibilities[index] = landmark.Visibility
+// convertFrames returns the frames of track in pixels, with their units and repaired labels.
+func convertFrames(track posetrack.Track) window {
+	frames := make(window, len(track.Frames))
+	for frameIndex, trackFrame := range track.Frames {
+		f := &frame{timeMs: trackFrame.TimeMs}
+		for index, landmark := range trackFrame.Landmarks {
+			f.points[index] = r2.Vec{X: landmark.X * float64(track.Width), Y: -landmark.Y * float64(track.Height)}
+			f.visibilities[index] = landmark.Visibility
+		}
+		frames[frameIndex] = f
 	}
-	return f
+	assignUnits(frames)
+	repairSwaps(frames)
+	return frames
 }
 
 // convertToImage returns point in fractions of the image, as in the track.
@@ -107,7 +111,10 @@ func interpolateGaps(frames window) window {
 		previous := frames[index]
 		stepCount := (next.timeMs - previous.timeMs) / interpolationStepMs
 		for step := 1; step < stepCount; step++ {
-			filled = append(filled, interpolateFrame(previous, next, float64(step)/float64(stepCount)))
+			fraction := float64(step) / float64(stepCount)
+			f := interpolateFrame(previous, next, fraction)
+			f.unfiltered = interpolateFrame(previous.unfiltered, next.unfiltered, fraction)
+			filled = append(filled, f)
 		}
 		filled = append(filled, next)
 	}

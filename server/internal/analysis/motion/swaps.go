@@ -1,16 +1,38 @@
 package motion
 
-import "gonum.org/v1/gonum/spatial/r2"
+import (
+	"slices"
 
-// swapCostPerSecond is the travel, in T for each joint, that a repair must save for every second that it overrules
+	"gonum.org/v1/gonum/spatial/r2"
+
+	"mongkon/server/internal/analysis/posetrack"
+)
+
+// swapCostPerFrame is the travel, in T for each joint, that a repair must save for every frame in which it overrules
 // the model's labels. Limbs that really cross save almost none, so they are left alone.
-const swapCostPerSecond = 3.0
+const swapCostPerFrame = 0.1
 
 // swapGroups are the joints whose left and right labels the model exchanges together. It exchanges them all
 // when it takes a back for a chest.
 var swapGroups = [][]joint{
 	{shoulder, elbow, wrist, hip, knee, ankle, heel, toe},
+	{shoulder, elbow, wrist},
 	{shoulder}, {elbow, wrist}, {hip}, {knee, ankle, heel, toe},
+}
+
+// RepairTrack returns a copy of track with the left and right labels that the analysis uses.
+func RepairTrack(track posetrack.Track) posetrack.Track {
+	frames := convertFrames(track)
+	track.Frames = slices.Clone(track.Frames)
+	for frameIndex, f := range frames {
+		landmarks := &track.Frames[frameIndex].Landmarks
+		for index, isSwapped := range f.isSwapped {
+			if isSwapped {
+				landmarks[index], landmarks[index+1] = landmarks[index+1], landmarks[index]
+			}
+		}
+	}
+	return track
 }
 
 // repairSwaps undoes the model's short left-right swaps.
@@ -39,7 +61,7 @@ func findSwappedFrames(frames window, group []joint) []bool {
 				costs[state], previousStates[index][state] = changeCost, 1-state
 			}
 		}
-		costs[swapped] += swapCostPerSecond * float64(len(group)) * float64(current.timeMs-previous.timeMs) / 1000
+		costs[swapped] += swapCostPerFrame * float64(len(group))
 	}
 
 	state := kept
@@ -69,6 +91,7 @@ func measureTravel(previous, current *frame, group []joint) (sameTravel, crossed
 func (f *frame) swapSides(group []joint) {
 	for _, j := range group {
 		leftIndex, rightIndex := j.landmarkIndex(left), j.landmarkIndex(right)
+		f.isSwapped[j] = !f.isSwapped[j]
 		f.points[leftIndex], f.points[rightIndex] = f.points[rightIndex], f.points[leftIndex]
 		f.visibilities[leftIndex], f.visibilities[rightIndex] = f.visibilities[rightIndex], f.visibilities[leftIndex]
 	}

@@ -53,7 +53,7 @@ const (
 	SideRear Side = "rear"
 )
 
-// Entry is the footwork that precedes a strike.
+// Entry is the footwork that precedes a leg action.
 type Entry string
 
 // The entries.
@@ -92,7 +92,11 @@ func (action Action) validate() error {
 	if err := validateOption("side", action.Side, []Side{SideAny, SideLead, SideRear}); err != nil {
 		return err
 	}
-	return validateOption("entry", action.Entry, []Entry{EntryNone, EntryStep, EntrySwitch, EntryJump})
+	entries := []Entry{EntryNone}
+	if kindDefinitions[action.Kind].part == leg {
+		entries = append(entries, EntryStep, EntrySwitch, EntryJump)
+	}
+	return validateOption("entry", action.Entry, entries)
 }
 
 func validateOption[Option ~string](field string, value Option, options []Option) error {

@@ -96,6 +96,13 @@ func (w window) filter(matches func(*frame) bool) []*frame {
 	return slices.DeleteFunc(slices.Clone(w), func(f *frame) bool { return !matches(f) })
 }
 
+// bridgeDips returns read with each dip of up to durationMs filled. Peaks and slopes are unchanged.
+func (w window) bridgeDips(read signal, durationMs int) signal {
+	return func(f *frame) float64 {
+		return min(w.slice(f.timeMs-durationMs, f.timeMs).max(read), w.slice(f.timeMs, f.timeMs+durationMs).max(read))
+	}
+}
+
 func (read signal) compareFrames(first, second *frame) int {
 	return cmp.Compare(read(first), read(second))
 }

@@ -19,8 +19,8 @@ const (
 )
 
 const (
-	// maxSevereScore is well beyond the faulty value of a range.
-	maxSevereScore = 10
+	// maxSevereScore is beyond the faulty value of a range.
+	maxSevereScore = 25
 	// minReportedChange is larger than the score changes between two encodings of one clip.
 	minReportedChange = 6
 )

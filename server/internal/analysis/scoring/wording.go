@@ -24,7 +24,7 @@ type FaultWording struct {
 	Slight string `json:"slight" yaml:"slight"`
 	// Clear is below the threshold.
 	Clear string `json:"clear" yaml:"clear"`
-	// Severe is well beyond the faulty value.
+	// Severe is beyond the faulty value.
 	Severe string `json:"severe" yaml:"severe"`
 	// Tip is a short command, followed by a sentence or two on how to practise it.
 	Tip string `json:"tip" yaml:"tip"`

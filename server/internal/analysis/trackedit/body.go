@@ -21,8 +21,10 @@ const (
 	toe      = posetrack.LeftToe
 )
 
+var forward, upward = r2.Vec{X: 1}, r2.Vec{Y: 1}
+
 // body reads and writes the landmarks of one frame in pixels, with +x towards the target and +y up. It shares no
-// geometry with the motion package, so that an edit cannot repeat a mistake of the measurement.
+// metric with the motion package, so that an edit cannot repeat a mistake of the measurement.
 type body struct {
 	frame *posetrack.Frame
 	// scale converts fractions of the image to pixels.
@@ -93,16 +95,33 @@ func (b body) rotate(centre r2.Vec, degrees float64, indexes ...int) {
 	}
 }
 
-// translateFoot moves a foot, and its knee half as far.
-func (b body) translateFoot(offset r2.Vec, side int) {
-	b.translate(offset, ankle+side, heel+side, toe+side)
-	b.translate(r2.Scale(0.5, offset), knee+side)
+// swingLimb turns the limb below a shoulder or hip until the landmark at endIndex has moved by pixels along
+// direction, or is as far that way as it can go.
+func (b body) swingLimb(rootIndex, endIndex int, direction r2.Vec, pixels float64) {
+	limb := b.offset(rootIndex, endIndex)
+	measureAngle := func(extent float64) float64 { return math.Acos(min(max(extent/r2.Norm(limb), -1), 1)) * 180 / math.Pi }
+	extent := r2.Dot(limb, direction)
+	degrees := (measureAngle(extent+pixels) - measureAngle(extent)) * math.Copysign(1, r2.Cross(direction, limb))
+	b.rotate(b.point(rootIndex), degrees, listLandmarksBelow(rootIndex)...)
 }
 
 // measureJointAngle returns the anticlockwise degrees from the upper bone to the lower one, at an elbow or a knee.
 func (b body) measureJointAngle(vertexIndex int) float64 {
 	upperBone, lowerBone := b.offset(vertexIndex, vertexIndex-2), b.offset(vertexIndex, vertexIndex+2)
 	return math.Atan2(r2.Cross(upperBone, lowerBone), r2.Dot(upperBone, lowerBone)) * 180 / math.Pi
+}
+
+// listLandmarksBelow returns the rest of the limb that hangs from a joint.
+func listLandmarksBelow(jointIndex int) []int {
+	endIndex := posetrack.LandmarkCount
+	if jointIndex < hip {
+		endIndex = hip
+	}
+	var indexes []int
+	for index := jointIndex + 2; index < endIndex; index += 2 {
+		indexes = append(indexes, index)
+	}
+	return indexes
 }
 
 // listLandmarksBefore returns the indexes below endIndex. The head and arms come before the hips and legs.

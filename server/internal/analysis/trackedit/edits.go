@@ -15,6 +15,10 @@ type editMode int
 const (
 	// scaleMovement makes the movement smaller or larger, so that it peaks at the faulty value.
 	scaleMovement editMode = iota
+	// scaleDisplacement does the same from the first frame, and not from the wind-up.
+	scaleDisplacement
+	holdBeforeRepetition
+	holdAtPeak
 	holdDuringRepetition
 	holdAroundRepetition
 	shiftAfterRepetition
@@ -34,44 +38,75 @@ var edits = map[motion.Metric]edit{
 	motion.MetricStanceReturnError:     {shiftAfterRepetition, readStanceWidth, func(b body, change float64) { widenStance(b, -change) }},
 	motion.MetricTorsoLeanAngle:        {holdDuringRepetition, readLean, leanForward},
 	motion.MetricWristDrop:             {holdDuringRepetition, readWristDrop, dropWrist},
-	motion.MetricWristShoulderDistance: {holdDuringRepetition, readArmFold, openForearm},
-	motion.MetricElbowAngle:            newAngleEdit(scaleMovement, elbow, func(b body) int { return b.armSide }),
+	motion.MetricWristShoulderDistance: {holdAtPeak, readArmFold, openForearm},
+	motion.MetricElbowAngle:            {scaleMovement, readElbowAngle, openElbow},
 	motion.MetricElbowHeight:           {scaleMovement, readElbowHeight, raiseElbow},
 	motion.MetricShoulderRotation:      {scaleMovement, readShoulderGap, turnShoulders},
 	motion.MetricHipRotation:           {holdAroundRepetition, readHipWidth, widenHips},
 	motion.MetricHipForwardOffset:      {holdDuringRepetition, readHipOffset, moveSupportFootBack},
-	motion.MetricHipAdvance:            newTranslationEdit(hip, r2.Vec{X: 1}, posetrack.LandmarkCount),
-	motion.MetricHipRise:               newTranslationEdit(hip, r2.Vec{Y: 1}, knee),
+	motion.MetricHipAdvance:            newTranslationEdit(hip, forward, posetrack.LandmarkCount),
+	motion.MetricHipRise:               newTranslationEdit(hip, upward, knee),
 	motion.MetricHeadRetreat:           newTranslationEdit(posetrack.Nose, r2.Vec{X: -1}, knee),
-	motion.MetricKneeAngle:             newAngleEdit(holdDuringRepetition, knee, body.raisedSide),
+	motion.MetricKneeAngle:             {holdDuringRepetition, readRaisedKneeAngle, openRaisedKnee},
 	motion.MetricKneeHeight:            {scaleMovement, readKneeHeight, raiseKnee},
 	motion.MetricKneeElbowGap:          {scaleMovement, readKneeElbowGap, widenKneeElbowGap},
 	motion.MetricAnkleHeight:           {scaleMovement, readAnkleHeight, raiseAnkle},
 	motion.MetricFootPivot:             {scaleMovement, readFootTurn, turnFoot},
 }
 
-var supportKneeEdit = newAngleEdit(holdDuringRepetition, knee, body.supportSide)
-
-// newAngleEdit opens an elbow or a knee by turning the rest of its limb.
-func newAngleEdit(mode editMode, vertex int, selectSide func(body) int) edit {
-	lowerJoints := map[int][]int{elbow: {wrist}, knee: {ankle, heel, toe}}[vertex]
-	return edit{
-		mode: mode,
-		read: func(b body) float64 { return math.Abs(b.measureJointAngle(vertex + selectSide(b))) },
-		increase: func(b body, change float64) {
-			side := selectSide(b)
-			degrees := change * math.Copysign(1, b.measureJointAngle(vertex+side))
-			for _, joint := range lowerJoints {
-				b.rotate(b.point(vertex+side), degrees, joint+side)
-			}
-		},
+func selectEdit(measurement motion.Measurement) edit {
+	selected := edits[measurement.Metric]
+	switch {
+	case measurement.Metric == motion.MetricKneeAngle && measurement.Limb == motion.LimbSupport:
+		selected.read, selected.increase = readSupportKneeAngle, openSupportKnee
+	case measurement.Metric == motion.MetricWristDrop && measurement.Limb == motion.LimbHigher:
+		selected.increase = dropBothWrists
+	case measurement.Metric == motion.MetricWristDrop && measurement.Phase == motion.PhaseLoad:
+		selected.mode = holdBeforeRepetition
+	case measurement.Metric == motion.MetricElbowHeight && measurement.Phase == motion.PhaseHold,
+		measurement.Metric == motion.MetricElbowAngle && measurement.Phase == motion.PhasePeak:
+		selected.mode = holdDuringRepetition
 	}
+	return selected
+}
+
+func readElbowAngle(b body) float64 {
+	return math.Abs(b.measureJointAngle(elbow + b.armSide))
+}
+
+// openElbow also turns the upper arm the other way beyond a right angle, so that a punch stays on its line.
+func openElbow(b body, change float64) {
+	degrees := math.Remainder(-readElbowAngle(b)-change-b.measureJointAngle(elbow+b.armSide), 360)
+	upperArmDegrees := (max(readElbowAngle(b)+change, 90) - max(readElbowAngle(b), 90)) / 2
+	b.rotate(b.point(elbow+b.armSide), degrees, listLandmarksBelow(elbow+b.armSide)...)
+	b.rotate(b.point(shoulder+b.armSide), upperArmDegrees, listLandmarksBelow(shoulder+b.armSide)...)
+}
+
+func readRaisedKneeAngle(b body) float64 {
+	return math.Abs(b.measureJointAngle(knee + b.raisedSide()))
+}
+
+func openRaisedKnee(b body, change float64) {
+	kneeIndex := knee + b.raisedSide()
+	b.rotate(b.point(kneeIndex), readRaisedKneeAngle(b)+change-b.measureJointAngle(kneeIndex), listLandmarksBelow(kneeIndex)...)
+}
+
+func readSupportKneeAngle(b body) float64 {
+	return math.Abs(b.measureJointAngle(knee + b.supportSide()))
+}
+
+// openSupportKnee moves the knee alone, because the foot is planted.
+func openSupportKnee(b body, change float64) {
+	side := b.supportSide()
+	halfLeg := r2.Scale(0.5, b.offset(hip+side, ankle+side))
+	bulge := r2.Scale(math.Tan((180-readSupportKneeAngle(b)-change)*math.Pi/360), r2.Vec{X: -halfLeg.Y, Y: halfLeg.X})
+	b.translate(r2.Sub(r2.Add(halfLeg, bulge), b.offset(hip+side, knee+side)), knee+side)
 }
 
 // newTranslationEdit follows one landmark along direction, in T, and moves the landmarks before endIndex.
 func newTranslationEdit(landmarkIndex int, direction r2.Vec, endIndex int) edit {
 	return edit{
-		mode: scaleMovement,
+		mode: scaleDisplacement,
 		read: func(b body) float64 { return r2.Dot(b.point(landmarkIndex), direction) / b.torsoLength },
 		increase: func(b body, change float64) {
 			b.translate(r2.Scale(change*b.torsoLength, direction), listLandmarksBefore(endIndex)...)
@@ -85,8 +120,8 @@ func readStanceWidth(b body) float64 {
 
 func widenStance(b body, change float64) {
 	rightShift := math.Copysign(b.legLength/2, b.offset(ankle, ankle+1).X) * change
-	b.translateFoot(r2.Vec{X: -rightShift}, 0)
-	b.translateFoot(r2.Vec{X: rightShift}, 1)
+	b.swingLimb(hip, ankle, forward, -rightShift)
+	b.swingLimb(hip+1, ankle+1, forward, rightShift)
 }
 
 func readLean(b body) float64 {
@@ -106,10 +141,18 @@ func readWristDrop(b body) float64 {
 
 // dropWrist lowers both hands while a leg is up, because the model then swaps the arms' labels.
 func dropWrist(b body, change float64) {
-	b.translate(r2.Vec{Y: -change * b.torsoLength}, wrist+b.armSide)
-	if isLegRaised := readKneeHeight(b) > -0.2; isLegRaised && math.Abs(readHipOffset(b)) < 0.3 {
-		otherWrist := wrist + 1 - b.armSide
-		b.translate(r2.Vec{Y: b.offset(otherWrist, wrist+b.armSide).Y}, otherWrist)
+	const minRaisedLegLift = 0.55
+	if b.offset(ankle+b.supportSide(), ankle+b.raisedSide()).Y > minRaisedLegLift*b.legLength {
+		dropBothWrists(b, change)
+	} else {
+		b.translate(r2.Vec{Y: -change * b.torsoLength}, wrist+b.armSide)
+	}
+}
+
+func dropBothWrists(b body, change float64) {
+	targetY := b.point(wrist+b.armSide).Y - change*b.torsoLength
+	for side := range 2 {
+		b.translate(r2.Vec{Y: targetY - b.point(wrist+side).Y}, wrist+side)
 	}
 }
 
@@ -117,18 +160,21 @@ func readArmFold(b body) float64 {
 	return r2.Norm(b.offset(shoulder+b.armSide, wrist+b.armSide)) / b.torsoLength
 }
 
-// openForearm lets the hand hang below the elbow.
+// openForearm lifts the hand away from the shoulder.
 func openForearm(b body, change float64) {
 	arm, distance := b.offset(shoulder+b.armSide, wrist+b.armSide), (readArmFold(b)+change)*b.torsoLength
-	b.translate(r2.Vec{Y: -math.Sqrt(max(distance*distance-arm.X*arm.X, 0)) - arm.Y}, wrist+b.armSide)
+	b.translate(r2.Vec{Y: math.Sqrt(max(distance*distance-arm.X*arm.X, 0)) - arm.Y}, wrist+b.armSide)
 }
 
 func readElbowHeight(b body) float64 {
 	return (b.point(elbow+b.armSide).Y - b.midpoint(shoulder).Y) / b.torsoLength
 }
 
+// raiseElbow leaves the hand where it is.
 func raiseElbow(b body, change float64) {
-	b.translate(r2.Vec{Y: change * b.torsoLength}, elbow+b.armSide, wrist+b.armSide)
+	hand := b.frame.Landmarks[wrist+b.armSide]
+	b.swingLimb(shoulder+b.armSide, elbow+b.armSide, upward, change*b.torsoLength)
+	b.frame.Landmarks[wrist+b.armSide] = hand
 }
 
 func readShoulderGap(b body) float64 {
@@ -157,7 +203,7 @@ func readHipOffset(b body) float64 {
 }
 
 func moveSupportFootBack(b body, change float64) {
-	b.translateFoot(r2.Vec{X: -change * b.legLength}, b.supportSide())
+	b.swingLimb(hip+b.supportSide(), ankle+b.supportSide(), forward, -change*b.legLength)
 }
 
 func readKneeHeight(b body) float64 {
@@ -183,7 +229,8 @@ func readAnkleHeight(b body) float64 {
 }
 
 func raiseAnkle(b body, change float64) {
-	b.translateFoot(r2.Vec{Y: change * b.legLength}, b.raisedSide())
+	side := b.raisedSide()
+	b.swingLimb(hip+side, ankle+side, upward, change*r2.Norm(b.offset(hip+side, ankle+side)))
 }
 
 func readFootTurn(b body) float64 {

@@ -9,6 +9,7 @@ import (
 
 	"mongkon/server/internal/analysis/motion"
 	"mongkon/server/internal/analysis/posetrack"
+	"mongkon/server/internal/analysis/scoring"
 )
 
 const (
@@ -16,31 +17,42 @@ const (
 	blendMs = 150
 	// marginMs is how long a held fault lasts on each side of the measured frame, at least.
 	marginMs = 400
+	// hoverMs is how long an elbow that does not cut down stays near its highest point.
+	hoverMs = 1500
 )
 
-// InjectFault returns a copy of track in which the repetition reads about faultyValue for measurement. Some edits
-// reach beyond the repetition, so track must hold no other. isInjected is false when the joint is not visible.
+// SelectFaultyValue returns the value that scores 40: a clear fault, and milder than limit.Faulty.
+func SelectFaultyValue(limit scoring.Limit) float64 {
+	return limit.Good + 0.8*(limit.Faulty-limit.Good)
+}
+
+// InjectFault returns a copy of track in which measurement reads about faultyValue. isInjected is false unless track
+// holds exactly one repetition of technique, and that repetition shows the measurement.
 func InjectFault(
-	track posetrack.Track, repetition motion.Repetition, measurement motion.Measurement, faultyValue float64,
+	track posetrack.Track, technique motion.Technique, measurement motion.Measurement, faultyValue float64,
 ) (edited posetrack.Track, isInjected bool) {
+	track = motion.RepairTrack(track)
+	repetitions, _ := motion.DetectRepetitions(track, technique)
+	if len(repetitions) != 1 {
+		return track, false
+	}
+	repetition := repetitions[0]
 	reading, isVisible := repetition.Measure(measurement)
 	if !isVisible {
 		return track, false
 	}
 	switch measurement.Metric {
 	case motion.MetricRetractionTime:
-		return Stretch(track, repetition.PeakMs(), repetition.EndMs(), int(faultyValue-reading.Value)), true
+		// Half of the delay is a pause in the middle of the return, and half slows the whole return.
+		halfDelayMs, returnStartMs := int(faultyValue-reading.Value)/2, repetition.EndMs()-int(reading.Value)
+		return Stretch(Pause(track, reading.TimeMs, halfDelayMs), returnStartMs, repetition.EndMs()+halfDelayMs, halfDelayMs), true
 	case motion.MetricPeakInterval:
 		return Pause(track, reading.TimeMs, int(faultyValue-reading.Value)), true
 	case motion.MetricElbowDescent:
-		return Pause(track, repetition.PeakMs(), marginMs), true
+		return Stretch(track, repetition.PeakMs(), repetition.PeakMs()+marginMs/2, hoverMs), true
+	default:
+		return selectEdit(measurement).apply(track, repetition, reading, faultyValue), true
 	}
-
-	selectedEdit := edits[measurement.Metric]
-	if measurement.Metric == motion.MetricKneeAngle && measurement.Limb == motion.LimbSupport {
-		selectedEdit = supportKneeEdit
-	}
-	return selectedEdit.apply(track, repetition, reading, faultyValue), true
 }
 
 func (e edit) apply(track posetrack.Track, repetition motion.Repetition, reading motion.Reading, faultyValue float64) posetrack.Track {
@@ -52,15 +64,18 @@ func (e edit) apply(track posetrack.Track, repetition motion.Repetition, reading
 			restValue = value
 		}
 	}
-	holdStartMs, holdEndMs := repetition.StartMs()+blendMs/2, max(repetition.EndMs()-blendMs, reading.TimeMs+marginMs)
+	if e.mode == scaleDisplacement {
+		restValue = e.read(b.withFrame(&track.Frames[0]))
+	}
+	holdStartMs, holdEndMs := e.selectHoldInterval(repetition, reading)
 
 	track.Frames = slices.Clone(track.Frames)
 	for index := range track.Frames {
 		b := b.withFrame(&track.Frames[index])
 		switch timeMs := b.frame.TimeMs; e.mode {
-		case scaleMovement:
+		case scaleMovement, scaleDisplacement:
 			e.increase(b, (faultyValue-reading.Value)*(e.read(b)-restValue)/(peakValue-restValue))
-		case holdDuringRepetition:
+		case holdBeforeRepetition, holdAtPeak, holdDuringRepetition:
 			msOutside := max(holdStartMs-timeMs, timeMs-holdEndMs, 0)
 			e.increase(b, (faultyValue-e.read(b))*max(1-float64(msOutside)/blendMs, 0))
 		case holdAroundRepetition:
@@ -73,6 +88,17 @@ func (e edit) apply(track posetrack.Track, repetition motion.Repetition, reading
 		}
 	}
 	return track
+}
+
+func (e edit) selectHoldInterval(repetition motion.Repetition, reading motion.Reading) (startMs, endMs int) {
+	switch e.mode {
+	case holdBeforeRepetition:
+		return reading.ActionStartMs - blendMs, reading.ActionStartMs - blendMs/2
+	case holdAtPeak:
+		return repetition.PeakMs() - blendMs/2, repetition.PeakMs() + blendMs/2
+	default:
+		return reading.ActionStartMs + blendMs/2, max(repetition.EndMs()-blendMs, reading.TimeMs+marginMs)
+	}
 }
 
 func findFrameIndex(track posetrack.Track, timeMs int) int {
