@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { createAccount, createEmail, openSignedIn, PASSWORD } from '../support/accounts';
+import { createAccount, openSignedIn, PASSWORD, signUp } from '../support/accounts';
 import { readMail } from '../support/mail';
 
 async function submitSignIn(page: Page, email: string, password: string) {
@@ -18,11 +18,7 @@ async function signOut(page: Page) {
 test('acceptance 1: a new account sees 8 styles and cannot reach Home until it picks one', async ({
   page,
 }) => {
-  await page.goto('/sign-up');
-  await page.getByLabel('Name').fill('Trainee');
-  await page.getByLabel('E-mail').fill(createEmail());
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await signUp(page);
   await expect(page.getByRole('radio')).toHaveCount(8);
 
   await page.goto('/');

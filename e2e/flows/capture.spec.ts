@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import type { LessonDetail, UserProfile } from '@/infrastructure/http/api.gen';
 
-import { createEmail, PASSWORD } from '../support/accounts';
+import { signUp } from '../support/accounts';
 import { denyPermission, getButton, openCapture, pickClip, uploadClip } from '../support/capture';
 import { getReferenceClipPath } from '../support/clips';
 import { API_URL } from '../support/environment';
@@ -18,11 +18,7 @@ async function expectRowPerCriterion(page: Page, { criteria }: LessonDetail) {
 test('a new user signs up, picks a style, uploads a jab and gets a verdict by criterion', async ({
   page,
 }) => {
-  await page.goto('/sign-up');
-  await page.getByLabel('Name').fill('Trainee');
-  await page.getByLabel('E-mail').fill(createEmail());
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await getButton(page, 'Create account').click();
+  await signUp(page);
   await page.getByRole('radio', { name: /^Muay Mat/ }).click();
   const lessonResponse = page.waitForResponse(`${API_URL}/lessons/jab`);
   await getButton(page, 'Confirm Muay Mat').click();

@@ -57,6 +57,15 @@ export async function submitClip(
   return submission;
 }
 
+/** Creates an account through the sign-up form. */
+export async function signUp(page: Page): Promise<void> {
+  await page.goto('/sign-up');
+  await page.getByLabel('Name').fill('Trainee');
+  await page.getByLabel('E-mail').fill(createEmail());
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Create account' }).click();
+}
+
 /** Opens `path` as `account`, by writing the session into the preview's secure store once. */
 export async function openSignedIn(page: Page, account: Account, path = '/'): Promise<void> {
   // Metro would reload the page whenever a source file changes during the test.

@@ -1,4 +1,3 @@
 export { DisplayNameField } from './components/DisplayNameField';
-export { displayNameSchema } from './domain/displayNameSchema';
 export { useProfile, useUpdateProfile } from './queries/useProfile';
 export { useTimeZoneSync } from './queries/useTimeZoneSync';

@@ -2,6 +2,7 @@ import { type ApiErrorCode, getApiErrorCode } from '@/infrastructure/http/apiErr
 
 const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   no_connection: 'No connection, try again',
+  invalid_request: 'Check what you entered and try again',
   wrong_credentials: 'Wrong credentials',
   email_taken: 'That e-mail already has an account. Sign in instead.',
   invalid_reset_code: 'That code is wrong or has expired',

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type UseControllerProps } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, typography, useColors } from '@/theme';
@@ -12,20 +12,25 @@ import { IconButton } from './IconButton';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 
+type TextValues = Record<string, string>;
+
+export type FieldRules = UseControllerProps<TextValues>['rules'];
+
 interface FormFieldProps extends TextInputProps {
   /** The field's name in the enclosing FormProvider. */
   name: string;
+  rules: FieldRules;
   label: string;
   icon: LucideIcon;
 }
 
-export function FormField({ name, label, icon, secureTextEntry, ...inputProps }: FormFieldProps) {
+export function FormField({ name, rules, label, icon, secureTextEntry, ...inputProps }: FormFieldProps) {
   const styles = useStyles();
   const colors = useColors();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController<Record<string, string>>({ name });
+  } = useController<TextValues>({ name, rules });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 

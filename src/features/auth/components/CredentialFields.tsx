@@ -4,10 +4,13 @@ import type { TextInputProps } from 'react-native';
 
 import { FormField } from '@/shared/ui/FormField';
 
+import { CURRENT_PASSWORD_RULES, EMAIL_RULES, NEW_PASSWORD_RULES } from '../domain/fieldRules';
+
 export function EmailField(inputProps: TextInputProps) {
   return (
     <FormField
       name="email"
+      rules={EMAIL_RULES}
       label="E-mail"
       icon={Mail}
       placeholder="you@example.com"
@@ -33,6 +36,7 @@ export function PasswordField({ label, isNew, onSubmit }: PasswordFieldProps) {
   return (
     <FormField
       name="password"
+      rules={isNew ? NEW_PASSWORD_RULES : CURRENT_PASSWORD_RULES}
       label={label}
       icon={LockKeyhole}
       placeholder={isNew ? 'At least 8 characters' : undefined}

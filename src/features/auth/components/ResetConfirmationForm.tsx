@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Hash from 'lucide-react-native/icons/hash';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -12,16 +11,13 @@ import { showToast } from '@/shared/ui/Toast';
 
 import { AuthLink } from './AuthLink';
 import { PasswordField } from './CredentialFields';
-import { resetConfirmationSchema } from '../domain/formSchemas';
+import { RESET_CODE_RULES } from '../domain/fieldRules';
 import { useConfirmPasswordReset, useRequestPasswordReset } from '../queries/useSignIn';
 
 export function ResetConfirmationForm({ email }: { email: string }) {
   const confirmation = useConfirmPasswordReset();
   const resetRequest = useRequestPasswordReset();
-  const form = useForm({
-    resolver: zodResolver(resetConfirmationSchema),
-    defaultValues: { code: '', password: '' },
-  });
+  const form = useForm({ defaultValues: { code: '', password: '' } });
   const submitForm = form.handleSubmit((values) => confirmation.mutate({ email, ...values }));
 
   function resendCode() {
@@ -39,6 +35,7 @@ export function ResetConfirmationForm({ email }: { email: string }) {
       </Text>
       <FormField
         name="code"
+        rules={RESET_CODE_RULES}
         label="Code"
         icon={Hash}
         placeholder="6 digits"

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -8,7 +7,6 @@ import { RequestError } from '@/shared/ui/RequestError';
 import { Text } from '@/shared/ui/Text';
 
 import { EmailField } from './CredentialFields';
-import { resetRequestSchema } from '../domain/formSchemas';
 import { useRequestPasswordReset } from '../queries/useSignIn';
 
 interface ResetRequestFormProps {
@@ -18,7 +16,7 @@ interface ResetRequestFormProps {
 
 export function ResetRequestForm({ initialEmail, onRequested }: ResetRequestFormProps) {
   const resetRequest = useRequestPasswordReset();
-  const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: { email: initialEmail } });
+  const form = useForm({ defaultValues: { email: initialEmail } });
   const submitForm = form.handleSubmit(({ email }) =>
     resetRequest.mutate({ email }, { onSuccess: () => onRequested(email) }),
   );

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -15,12 +14,11 @@ import { AuthHero } from '../components/AuthHero';
 import { AuthLink } from '../components/AuthLink';
 import { EmailField, PasswordField } from '../components/CredentialFields';
 import { SocialSignInButtons } from '../components/SocialSignInButtons';
-import { signInSchema } from '../domain/formSchemas';
 import { usePasswordSignIn } from '../queries/useSignIn';
 
 export function SignInScreen() {
   const signIn = usePasswordSignIn();
-  const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: '', password: '' } });
+  const form = useForm({ defaultValues: { email: '', password: '' } });
   const submitForm = form.handleSubmit((values) => signIn.mutate(values));
 
   function openPasswordReset() {

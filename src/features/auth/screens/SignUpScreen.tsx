@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { FormProvider, useForm } from 'react-hook-form';
 
@@ -11,15 +10,11 @@ import heroFigure from '@assets/images/sign-up-hero.webp';
 import { AuthHero } from '../components/AuthHero';
 import { AuthLink } from '../components/AuthLink';
 import { EmailField, PasswordField } from '../components/CredentialFields';
-import { signUpSchema } from '../domain/formSchemas';
 import { useSignUp } from '../queries/useSignIn';
 
 export function SignUpScreen() {
   const signUp = useSignUp();
-  const form = useForm({
-    resolver: zodResolver(signUpSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
-  });
+  const form = useForm({ defaultValues: { displayName: '', email: '', password: '' } });
   const submitForm = form.handleSubmit((values) => signUp.mutate(values));
 
   return (

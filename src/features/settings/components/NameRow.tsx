@@ -1,17 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
 
-import { DisplayNameField, displayNameSchema, useUpdateProfile } from '@/features/account';
+import { DisplayNameField, useUpdateProfile } from '@/features/account';
 import { BottomSheet } from '@/shared/ui/BottomSheet';
 import { Button } from '@/shared/ui/Button';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RequestError } from '@/shared/ui/RequestError';
-
-const nameFormSchema = z.object({ displayName: displayNameSchema });
 
 export function NameRow({ displayName }: { displayName: string }) {
   const [isEditing, setIsEditing] = useState(false);
@@ -33,7 +29,7 @@ export function NameRow({ displayName }: { displayName: string }) {
 
 function NameForm({ displayName, onSaved }: { displayName: string; onSaved: () => void }) {
   const update = useUpdateProfile();
-  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { displayName } });
+  const form = useForm({ defaultValues: { displayName } });
   const submitForm = form.handleSubmit((values) => update.mutate(values, { onSuccess: onSaved }));
   return (
     <FormProvider {...form}>
