@@ -50,7 +50,7 @@ criteria:
       high: { ideal: 0.1, good: 0.4, faulty: 0.75 }
     wording:
       target: Guard height
-      good: Your guard stayed by your face
+      good: Your guard stayed high
       notVisible: We couldn’t see your hands. Film side-on in good light.
       high:
         slight: Your guard sat a little low
@@ -107,7 +107,7 @@ criteria:
       high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
-      good: Your lead hand stayed by your face
+      good: Your lead hand stayed high
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
         slight: Your lead hand sat a little low

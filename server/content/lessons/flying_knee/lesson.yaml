@@ -88,7 +88,7 @@ criteria:
       high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
-      good: Your opposite hand stayed by your face
+      good: Your opposite hand stayed high
       notVisible: We couldn’t see your covering hand. Film with your kneeing leg furthest from the phone.
       high:
         slight: Your opposite hand sat a little low

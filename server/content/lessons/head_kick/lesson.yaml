@@ -72,7 +72,7 @@ criteria:
       good: Your standing foot turned with the kick
       notVisible: We couldn’t see your feet clearly. Film side-on in good light, with the floor in frame.
       low:
-        slight: Your standing foot turned only a little
+        slight: Your standing foot stopped short of a full turn
         clear: Your standing foot barely turned
         severe: Your standing foot stayed planted
         tip: Turn your standing foot. Rise onto the ball and swing the heel towards the target. It protects your knee too.
@@ -113,7 +113,7 @@ criteria:
       high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
-      good: Your lead hand stayed by your face
+      good: Your lead hand stayed high
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
         slight: Your lead hand sat a little low

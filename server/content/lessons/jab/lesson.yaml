@@ -74,7 +74,7 @@ criteria:
       high: { ideal: 0.15, good: 0.33, faulty: 0.98 }
     wording:
       target: Guard height
-      good: Your rear hand stayed by your face
+      good: Your rear hand stayed high
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
         slight: Your rear hand sat a little low
@@ -115,7 +115,7 @@ criteria:
     passThreshold: 60
     measurement: { metric: retraction_time_ms }
     range:
-      high: { ideal: 250, good: 400, faulty: 1220 }
+      high: { ideal: 250, good: 370, faulty: 1270 }
     wording:
       target: On the way back
       good: Your hand came straight back

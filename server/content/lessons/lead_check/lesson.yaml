@@ -68,7 +68,7 @@ criteria:
       high: { ideal: 0.1, good: 0.4, faulty: 0.75 }
     wording:
       target: Guard height
-      good: Your guard stayed by your face
+      good: Your guard stayed high
       notVisible: We couldn’t see your hands. Film side-on in good light.
       high:
         slight: Your guard sat a little low

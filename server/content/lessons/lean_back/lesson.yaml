@@ -99,7 +99,7 @@ criteria:
       high: { ideal: 0.15, good: 0.55, faulty: 0.9 }
     wording:
       target: Guard height
-      good: You kept a hand by your chin
+      good: You kept one hand high
       notVisible: We couldn’t see your covering hand. Film with that hand nearest the phone.
       high:
         slight: Your covering hand sat a little low

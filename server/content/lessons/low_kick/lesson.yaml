@@ -47,13 +47,13 @@ criteria:
     passThreshold: 60
     measurement: { metric: support_foot_pivot_ratio, limb: support, phase: hold, statistic: max }
     range:
-      low: { faulty: -0.1, good: 0.16, ideal: 0.42 }
+      low: { faulty: -0.14, good: 0.2, ideal: 0.42 }
     wording:
       target: Toes turned out
       good: Your standing foot turned with the kick
       notVisible: We couldn’t see your feet clearly. Film side-on in good light, with the floor in frame.
       low:
-        slight: Your standing foot turned only a little
+        slight: Your standing foot stopped short of a full turn
         clear: Your standing foot barely turned
         severe: Your standing foot stayed planted
         tip: Point your standing foot outward. Step onto it already turned. It protects your knee too.
@@ -94,7 +94,7 @@ criteria:
       high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
-      good: Your lead hand stayed by your face
+      good: Your lead hand stayed high
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
         slight: Your lead hand sat a little low

@@ -14,8 +14,8 @@ steps:
   - Keep your lead hand on your forehead.
   - Come straight back to your guard.
 technique:
-  noun: elbow
-  pluralNoun: elbows
+  noun: strike
+  pluralNoun: strikes
   actions:
     - { kind: downward_elbow, side: rear }
 criteria:
@@ -106,7 +106,7 @@ criteria:
       high: { ideal: 0.05, good: 0.3, faulty: 0.9 }
     wording:
       target: Guard height
-      good: Your lead hand stayed by your face
+      good: Your lead hand stayed high
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
         slight: Your lead hand sat a little low

@@ -14,8 +14,8 @@ steps:
   - Keep your head behind the elbow and your rear hand high.
   - Bring your rear foot up into your stance.
 technique:
-  noun: elbow
-  pluralNoun: elbows
+  noun: strike
+  pluralNoun: strikes
   actions:
     - { kind: elbow, side: lead }
 criteria:
@@ -68,7 +68,7 @@ criteria:
       high: { ideal: 0.05, good: 0.3, faulty: 0.9 }
     wording:
       target: Guard height
-      good: Your rear hand stayed by your face
+      good: Your rear hand stayed high
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
         slight: Your rear hand sat a little low

@@ -55,7 +55,7 @@ criteria:
       high: { ideal: 0.1, good: 0.35, faulty: 0.7 }
     wording:
       target: Guard height
-      good: Your guard stayed by your face
+      good: Your guard stayed high
       notVisible: We couldn’t see your hands. Film side-on in good light.
       high:
         slight: Your guard sat a little low

@@ -106,7 +106,7 @@ criteria:
       high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
-      good: Your lead hand stayed by your face
+      good: Your lead hand stayed high
       notVisible: We couldn’t see your lead hand. Film with your lead side nearest the phone.
       high:
         slight: Your lead hand sat a little low

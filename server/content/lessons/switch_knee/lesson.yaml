@@ -111,7 +111,7 @@ criteria:
       high: { ideal: 0.1, good: 0.35, faulty: 1.05 }
     wording:
       target: Guard height
-      good: Your rear hand stayed by your face
+      good: Your rear hand stayed high
       notVisible: We couldn’t see your rear hand. Film with your rear side nearest the phone.
       high:
         slight: Your rear hand sat a little low

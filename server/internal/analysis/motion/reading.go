@@ -25,8 +25,6 @@ const (
 	// maxReturnedError (L) of the stance.
 	minResetMs       = 600
 	maxReturnedError = 0.3
-	// minPivotFootLength, in L, is the shortest foot that shows a pivot. A shorter one points at the lens.
-	minPivotFootLength = 0.12
 )
 
 // Reading is the value of a Measurement in one repetition.
@@ -152,7 +150,8 @@ func (e event) selectVisibleFrames(frames window, j joint, side bodySide) []*fra
 			return nil
 		}
 	}
-	if j == toe && e.approachFrames().max(limbSignal((*frame).footDirection).bindSide(side)) < minPivotFootLength {
+	// In an oblique view, a foot that pivots can end up pointing further forward in the image than it started.
+	if j == toe && e.allFrames().median((*frame).headYaw) > maxHeadYaw {
 		return nil
 	}
 	visibleFrames := frames.filter(func(f *frame) bool { return readVisibility(f) >= minVisibility && e.isInImage(f.point(j, side)) })

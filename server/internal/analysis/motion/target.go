@@ -75,8 +75,9 @@ func newCircle(centre joint) targetShape {
 	}
 }
 
+// buildLeanSector moves the apex from the mid-hip as far as the highlighted shoulder is from the mid-shoulder.
 func buildLeanSector(s sample, minValue, maxValue float64) []r2.Vec {
-	apex := s.frame.midpoint(hip)
+	apex := r2.Add(s.frame.midpoint(hip), r2.Sub(s.position, s.frame.midpoint(shoulder)))
 	return append(buildArc(apex, r2.Scale(leanSectorRadius*s.frame.torsoLength, upward), -minValue, -maxValue), apex)
 }
 
