@@ -316,8 +316,7 @@ components:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
 
   parameters:
-    SubmissionId:
-      { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    SubmissionId: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
 
   responses:
     Error:
@@ -831,7 +830,12 @@ components:
             `lead_elbow`, `rear_elbow`, `lead_teep`, `rear_teep`, `lead_round_kick`, `rear_round_kick`, `lead_knee`
             or `rear_knee`.
         uploadUrl: { type: string, nullable: true, description: Set while `status` is `uploading`. }
-        clipUrl: { type: string, nullable: true, description: Signed and expiring. Null until the playback copy exists. }
+        clipUrl:
+          {
+            type: string,
+            nullable: true,
+            description: Signed and expiring. Null until the playback copy exists.,
+          }
         thumbnailUrl: { type: string, nullable: true, description: Signed and expiring. }
         result: { nullable: true, allOf: [{ $ref: '#/components/schemas/AnalysisResult' }] }
         createdAt: { type: string, format: date-time }
