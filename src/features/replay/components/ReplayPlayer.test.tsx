@@ -9,6 +9,7 @@ import { buildAnalysisResult, buildSubmission } from '@test/factories/submission
 import { fakeApi } from '@test/fakeApi';
 import { createFakeDevice } from '@test/fakeDevice';
 import { getVideoPlayer } from '@test/fakeVideo';
+import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 
 import { ReplayPlayer } from './ReplayPlayer';
@@ -48,10 +49,6 @@ async function loadPlayer() {
   return player;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('plays from half a second before the first rep', async () => {
   renderPlayer();
   expect(await loadPlayer()).toMatchObject({ playing: true, currentTime: expect.closeTo(0.2) });
@@ -88,7 +85,7 @@ test('labels the target on the frame of a criterion', async () => {
 test('hides the target on any other frame', async () => {
   renderPlayer({ criterionId: 'jab.guard' });
   await loadPlayer();
-  pressButton('Next frame');
+  await pressButton('Next frame');
   expect(screen.queryByText('Guard height')).toBeNull();
 });
 
@@ -99,15 +96,15 @@ test.each([
   renderPlayer();
   const player = await loadPlayer();
   player.advanceTo(1010);
-  pressButton(name);
+  await pressButton(name);
   expect(player).toMatchObject({ playing: false, currentTime: expect.closeTo(expectedTimeSec) });
 });
 
 test('slows to quarter speed', async () => {
   renderPlayer();
   const player = await loadPlayer();
-  pressButton('Speed 1×');
-  pressButton('Speed 0.5×');
+  await pressButton('Speed 1×');
+  await pressButton('Speed 0.5×');
   expect(player.playbackRate).toBe(0.25);
 });
 
