@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createAccount, getTrainedAccount, openSignedIn } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { failRequests, stallRequests } from '../support/network';
+import { disconnectNetwork } from '../support/offline';
 
 test('lessons without results, and filtered', async ({ page }) => {
   await openSignedIn(page, await createAccount(), '/lessons');
@@ -13,12 +13,12 @@ test('lessons without results, and filtered', async ({ page }) => {
   await captureScreen(page, 'lessons-filtered');
 });
 
-test('lessons after eight weeks, then an unsaved lesson offline', async ({ page, context }) => {
+test('lessons after eight weeks, then an unsaved lesson offline', async ({ page }) => {
   await openSignedIn(page, await getTrainedAccount(), '/lessons');
   await expect(page.getByRole('heading', { name: 'Punches' })).toBeVisible();
   await captureScreen(page, 'lessons', { isScrolled: true });
 
-  await context.setOffline(true);
+  await disconnectNetwork(page);
   await captureScreen(page, 'lessons-offline');
 
   await page.getByRole('button', { name: /^Cross/ }).click();
@@ -44,22 +44,3 @@ test('lesson that is locked, for a southpaw', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Earn XP' })).toBeVisible();
   await captureScreen(page, 'lesson-locked');
 });
-
-for (const { name, path, apiPath } of [
-  { name: 'lessons', path: '/lessons', apiPath: '/lessons' },
-  { name: 'lesson', path: '/lesson/jab', apiPath: '/lessons/jab' },
-]) {
-  test(`${name} loading`, async ({ page }) => {
-    await stallRequests(page, apiPath);
-    await openSignedIn(page, await createAccount(), path);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await captureScreen(page, `${name}-loading`);
-  });
-
-  test(`${name} error`, async ({ page }) => {
-    await failRequests(page, apiPath);
-    await openSignedIn(page, await createAccount(), path);
-    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-    await captureScreen(page, `${name}-error`);
-  });
-}

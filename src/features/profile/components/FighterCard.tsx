@@ -16,7 +16,7 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '@/theme';
 
 import { RankBackdrop } from './RankBackdrop';
-import { useRankAccentColor } from './useRankAccentColor';
+import { useRankColors } from './useRankColors';
 
 /** A longer name is set in smaller type. */
 const MAX_LARGE_NAME_LENGTH = 12;
@@ -25,7 +25,7 @@ export function FighterCard({ profile }: { profile: UserProfile }) {
   const styles = useStyles();
   const fighterStyle = useCurrentFighterStyle();
   const { displayName, rank, level, totalXp, nextLevelXp } = profile;
-  const accentColor = useRankAccentColor(rank);
+  const { accentColor } = useRankColors(rank);
 
   return (
     <RankBackdrop rank={rank} center={{ x: 80, y: 27 }} style={[styles.card, { borderColor: accentColor }]}>
@@ -43,7 +43,9 @@ export function FighterCard({ profile }: { profile: UserProfile }) {
           onPress={() => router.navigate('/ranks')}
           style={styles.rank}
         >
-          <Armband color={rank.color} size={40} />
+          <View style={styles.armband}>
+            <Armband color={rank.color} size={32} />
+          </View>
           <View style={styles.rankText}>
             <View style={styles.rankLink}>
               <Text variant="overline" color="gold" maxFontSizeMultiplier={1.3}>
@@ -94,11 +96,18 @@ const useStyles = createThemedStyles((colors) => ({
   portrait: { minHeight: 208, justifyContent: 'space-between', gap: 12, padding: spacing.cardPadding },
   figure: { position: 'absolute', top: 10, bottom: 6, right: 4, width: '45%' },
   rank: {
-    maxWidth: '62%',
+    maxWidth: '64%',
     minHeight: sizes.touchTarget,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
+  },
+  armband: {
+    padding: 5,
+    paddingTop: 7,
+    paddingBottom: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onDarkTrack,
   },
   rankText: { flexShrink: 1, marginLeft: 8 },
   rankLink: { flexDirection: 'row', alignItems: 'center' },

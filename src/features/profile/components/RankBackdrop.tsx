@@ -5,7 +5,7 @@ import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-s
 import type { Rank } from '@/infrastructure/http/api.gen';
 import { useColors } from '@/theme';
 
-import { useRankAccentColor } from './useRankAccentColor';
+import { useRankColors } from './useRankColors';
 
 const LIGHT_RADIUS = 80;
 const RAYS_PER_LEVEL = 4;
@@ -30,7 +30,7 @@ interface RankBackdropProps extends ViewProps {
 /** A dark surface lit in the rank's colour. Each rank adds rays to the light. */
 export function RankBackdrop({ rank, center, style, children }: RankBackdropProps) {
   const colors = useColors();
-  const accentColor = useRankAccentColor(rank);
+  const { glowColor, accentColor } = useRankColors(rank);
   const glowId = useId();
   const rayId = useId();
   return (
@@ -39,9 +39,9 @@ export function RankBackdrop({ rank, center, style, children }: RankBackdropProp
         <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMin slice">
           <Defs>
             <RadialGradient id={glowId}>
-              <Stop offset={0} stopColor={accentColor} stopOpacity={0.55} />
-              <Stop offset={0.4} stopColor={accentColor} stopOpacity={0.18} />
-              <Stop offset={1} stopColor={accentColor} stopOpacity={0} />
+              <Stop offset={0} stopColor={glowColor} stopOpacity={0.55} />
+              <Stop offset={0.4} stopColor={glowColor} stopOpacity={0.18} />
+              <Stop offset={1} stopColor={glowColor} stopOpacity={0} />
             </RadialGradient>
             <RadialGradient id={rayId}>
               <Stop offset={0} stopColor={accentColor} stopOpacity={0.4} />

@@ -5,7 +5,6 @@ import { useProfile } from '@/features/account';
 import { TabScreenLayout } from '@/navigation/TabScreenLayout';
 import { IconButton } from '@/shared/ui/IconButton';
 import { QueryContent } from '@/shared/ui/QueryContent';
-import { Skeleton } from '@/shared/ui/Skeleton';
 
 import { CategoryTrendsCard } from '../components/CategoryTrendsCard';
 import { FighterCard } from '../components/FighterCard';
@@ -36,7 +35,7 @@ export function ProfileScreen() {
       }
       hero={<FighterCard profile={profile} />}
     >
-      <QueryContent query={statsQuery} skeleton={<Skeleton blockHeights={[340, 170]} rowCount={0} />}>
+      <QueryContent query={statsQuery}>
         {(stats) => (
           <>
             {stats.resultCount === 0 ? (
