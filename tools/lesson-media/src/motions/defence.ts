@@ -108,6 +108,9 @@ export const LEAN_BACK: Motion = [
   [1.1, STANCE],
 ];
 
+/** The male physiques have a shorter torso, so in CHECK_PEAK their elbow would sink into the thigh. */
+const HIGH_GUARD_CHECK = extendPose(CHECK_PEAK, { leftHand: { target: [0.16, -0.09, 0.22], shrug: 8 } });
+
 /** The checking foot comes down straight into the kick's outward step. */
 const CHECK_DESCENT = extendPose(STANCE, {
   pelvis: { position: [-0.03, 0.92, -0.04], angles: [-14, -2, 2] },
@@ -117,8 +120,8 @@ const CHECK_DESCENT = extendPose(STANCE, {
 export const CHECK_AND_COUNTER: Motion = [
   [0, STANCE],
   [0.14, WEIGHT_BACK],
-  [0.4, CHECK_PEAK],
-  [0.47, CHECK_PEAK],
+  [0.4, HIGH_GUARD_CHECK],
+  [0.47, HIGH_GUARD_CHECK],
   [0.67, CHECK_DESCENT],
   ...delayKeyframes(BODY_KICK_SWING, 0.8),
 ];

@@ -1,6 +1,5 @@
 import {
   LANDING_AFTER_SWITCH,
-  LEFT_TEMPLE_GUARD,
   MID_SWITCH,
   STANCE,
   STANCE_AFTER_SWITCH,
@@ -28,7 +27,7 @@ const SWING = extendPose(STEPPED_OUT, {
   pelvis: { position: [0.14, 0.95, 0.29], angles: [24, -3, -14] },
   chest: { angles: [0, 6, 4] },
   head: { angles: [8, 8, -2] },
-  leftHand: { target: [0.19, -0.13, 0.1], pole: [0.4, -1, 0.3] },
+  leftHand: { target: [0.11, -0.12, 0.245], pole: [0.4, -1, 0.3] },
   rightHand: { target: [-0.17, -0.15, 0.3], pole: [-0.7, -1, 0] },
   leftFoot: { pole: [1, 0, 0.5], yaw: 68, heelLift: 20 },
   rightFoot: { target: [-0.54, 0.36, 0.28], pole: [0.1, 0.1, 1], yaw: 0, heelLift: 48 },
@@ -38,7 +37,7 @@ const BODY_PEAK = extendPose(STEPPED_OUT, {
   pelvis: { position: [0.17, 1.06, 0.44], angles: [82, -4, -42] },
   chest: { angles: [-26, 10, 16] },
   head: { angles: [30, 4, -6] },
-  leftHand: { ...LEFT_TEMPLE_GUARD, target: [0.175, -0.13, -0.06], pole: [0.6, -1, -0.1] },
+  leftHand: { target: [0.04, -0.12, 0.22], pole: [0.6, -1, 0.4], roll: 0, shrug: 10 },
   rightHand: { target: [-0.36, -0.39, 0.52], pole: [-0.8, -0.5, -0.6], roll: 10, shrug: 2 },
   leftFoot: { pole: [1, 0, -0.5], yaw: 130, heelLift: 26 },
   rightFoot: { target: [0.18, 1.33, 1.47], pole: [1, 0.35, 0], yaw: 40, heelLift: 52 },
@@ -48,7 +47,7 @@ const BODY_TURNOVER = extendPose(BODY_PEAK, {
   pelvis: { position: [0.16, 1.01, 0.39], angles: [56, -6, -31] },
   chest: { angles: [-12, 8, 11] },
   head: { angles: [24, 6, -5] },
-  leftHand: { target: [0.18, -0.13, -0.04] },
+  leftHand: { target: [0.06, -0.12, 0.23] },
   rightHand: { target: [-0.28, -0.18, 0.46], pole: [-1, -0.4, -0.5] },
   leftFoot: { pole: [1, 0, 0], yaw: 104, heelLift: 24 },
   rightFoot: { target: [-0.51, 0.96, 1.1], pole: [0.8, 0.45, 0.6], yaw: 20 },
@@ -84,12 +83,12 @@ const HEAD_TURNOVER = extendPose(BODY_TURNOVER, {
 });
 
 const HEAD_PEAK = extendPose(BODY_PEAK, {
-  pelvis: { position: [0.17, 1.09, 0.44], angles: [88, -2, -60] },
-  chest: { angles: [-24, 12, 28] },
+  pelvis: { position: [0.17, 1.09, 0.44], angles: [90, -2, -53] },
+  chest: { angles: [-26, 12, 21] },
   head: { angles: [30, 0, -10] },
   rightHand: { target: [-0.36, -0.36, 0.54] },
   leftFoot: { pole: [0.8, 0, -0.8], yaw: 152, heelLift: 28 },
-  rightFoot: { target: [0.22, 1.74, 1.28], pole: [1, 0.3, -0.1] },
+  rightFoot: { target: [0.22, 1.71, 1.31], pole: [1, 0.3, -0.1] },
 });
 
 /** From the planted step, through the kick, back to the stance. The leg returns along the arc that it went out on. */
