@@ -1,12 +1,14 @@
 package analysis_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"mongkon/server/internal/analysis"
 	"mongkon/server/internal/analysis/clipvariant"
+	"mongkon/server/internal/analysis/posetrack"
 	"mongkon/server/internal/analysis/video"
 	"mongkon/server/test/testclip"
 )
@@ -19,8 +21,18 @@ func TestEveryVariantOfAClipGetsItsVerdict(t *testing.T) {
 	}
 }
 
+// findHalfExtensionTimeMs returns when the jab is half way out. Unlike its peak, which is held, that is one instant.
+func findHalfExtensionTimeMs(track posetrack.Track) int {
+	var positions []float64
+	for _, frame := range track.Frames {
+		positions = append(positions, frame.Landmarks[posetrack.LeftWrist].X)
+	}
+	midpoint := (positions[0] + slices.Max(positions)) / 2
+	return track.Frames[slices.IndexFunc(positions, func(x float64) bool { return x >= midpoint })].TimeMs
+}
+
 func TestTimingsFollowTimestamps(t *testing.T) {
-	expectedPeakMs := analyseReference(t).Result.Repetitions[0].PeakMs
+	expectedTimeMs := findHalfExtensionTimeMs(analyseReference(t).Track)
 	for name, filter := range map[string]string{
 		"24 fps":       "fps=24",
 		"29.97 fps":    "fps=30000/1001",
@@ -31,7 +43,7 @@ func TestTimingsFollowTimestamps(t *testing.T) {
 			outcome := analyseClip(t, "jab", testclip.ApplyFilter(t, jabPath, "scale=270:480,"+filter))
 
 			assertReferenceVerdict(t, outcome)
-			assert.InDelta(t, expectedPeakMs, outcome.Result.Repetitions[0].PeakMs, 70)
+			assert.InDelta(t, expectedTimeMs, findHalfExtensionTimeMs(outcome.Track), 45)
 		})
 	}
 }
