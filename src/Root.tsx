@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 
 import type { Device } from '@/infrastructure/device/device';
 import { DeviceContext } from '@/infrastructure/device/DeviceContext';
+import { ThemeProvider } from '@/theme';
 
 const routes = require.context('./app');
 
@@ -9,7 +10,9 @@ const routes = require.context('./app');
 export function Root({ device }: { device: Device }) {
   return (
     <DeviceContext value={device}>
-      <ExpoRoot context={routes} />
+      <ThemeProvider>
+        <ExpoRoot context={routes} />
+      </ThemeProvider>
     </DeviceContext>
   );
 }

@@ -1,4 +1,4 @@
 export type { ColorName, Colors } from './colors';
 export { radii, shadows, sizes, spacing } from './dimensions';
 export { fontAssets, type TextVariant, typography } from './typography';
-export { createThemedStyles, useColors } from './useTheme';
+export { createThemedStyles, ThemeProvider, useColors } from './useTheme';
