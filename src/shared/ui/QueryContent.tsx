@@ -9,17 +9,24 @@ import { StateMessage } from './StateMessage';
 interface QueryContentProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
   skeleton?: ReactNode;
+  isCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, even when stale, or else its loading, offline or error state. */
-export function QueryContent<Data>({ query, skeleton = <Skeleton />, children }: QueryContentProps<Data>) {
+export function QueryContent<Data>({
+  query,
+  skeleton = <Skeleton />,
+  isCompact,
+  children,
+}: QueryContentProps<Data>) {
   const errorCode = query.error && getApiErrorCode(query.error);
   const retryAction = { label: 'Retry', onPress: () => void query.refetch() };
 
   if (errorCode === 'not_found') {
     return (
       <StateMessage
+        isCompact={isCompact}
         illustration="noMatch"
         title="This isn’t here any more"
         message="It may have been deleted."
@@ -31,6 +38,7 @@ export function QueryContent<Data>({ query, skeleton = <Skeleton />, children }:
   if (query.fetchStatus === 'paused') {
     return (
       <StateMessage
+        isCompact={isCompact}
         illustration="offline"
         title="You’re offline"
         message="This isn’t saved on your phone yet. It loads as soon as you reconnect."
@@ -40,6 +48,7 @@ export function QueryContent<Data>({ query, skeleton = <Skeleton />, children }:
   if (errorCode === 'no_connection') {
     return (
       <StateMessage
+        isCompact={isCompact}
         illustration="offline"
         title="No connection, try again"
         message="We couldn’t reach Mongkon. Check your signal or Wi-Fi."
@@ -50,6 +59,7 @@ export function QueryContent<Data>({ query, skeleton = <Skeleton />, children }:
   if (errorCode) {
     return (
       <StateMessage
+        isCompact={isCompact}
         illustration="error"
         title="That didn’t load"
         message="Something went wrong on our side. Your training is safe."

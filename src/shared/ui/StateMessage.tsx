@@ -19,6 +19,8 @@ export type IllustrationName = keyof typeof ILLUSTRATIONS;
 
 interface StateMessageProps {
   illustration: IllustrationName;
+  /** Leaves out the illustration, for a section below other content. */
+  isCompact?: boolean;
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
@@ -26,15 +28,24 @@ interface StateMessageProps {
 }
 
 /** An illustrated explanation that takes the place of a screen's content, with what to do next. */
-export function StateMessage({ illustration, title, message, action, children }: StateMessageProps) {
+export function StateMessage({
+  illustration,
+  isCompact,
+  title,
+  message,
+  action,
+  children,
+}: StateMessageProps) {
   const styles = useStyles();
   const size = Math.min(MAX_ILLUSTRATION_SIZE, useWindowDimensions().height * 0.26);
   return (
     <View style={[styles.container, { paddingTop: size * 0.15 }]}>
-      <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-        {illustration === 'framing' && <View style={styles.framingOutline} />}
-        <Image source={ILLUSTRATIONS[illustration]} contentFit="contain" style={styles.figure} />
-      </View>
+      {!isCompact && (
+        <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+          {illustration === 'framing' && <View style={styles.framingOutline} />}
+          <Image source={ILLUSTRATIONS[illustration]} contentFit="contain" style={styles.figure} />
+        </View>
+      )}
       <Text role="heading" variant="headline" align="center">
         {title}
       </Text>

@@ -25,7 +25,7 @@ export function HomeScreen() {
         {(lessons) => (
           <>
             <RecommendedLessonCard />
-            <QueryContent query={statsQuery} skeleton={<Skeleton rowCount={3} />}>
+            <QueryContent query={statsQuery} isCompact skeleton={<Skeleton rowCount={3} />}>
               {(stats) => (
                 <>
                   {stats.weakestCriteria.length > 0 && (

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 
 import { useCurrentFighterStyle } from '@/features/fighter-style';
-import { findNextUnlock, formatPassedCount, selectLessonsById, useLessons } from '@/features/lessons';
+import { findNextUnlock, formatPassedCount } from '@/features/lessons';
+import type { Lesson } from '@/infrastructure/http/api.gen';
 import { Card } from '@/shared/ui/Card';
 import { SectionHeader } from '@/shared/ui/SectionHeader';
 import { Text } from '@/shared/ui/Text';
 
 import { StylePathStep } from './StylePathStep';
 
-export function StylePathCard({ lessonIds }: { lessonIds: string[] }) {
+export function StylePathCard({ lessons }: { lessons: Lesson[] }) {
   const fighterStyle = useCurrentFighterStyle();
-  const lessons = selectLessonsById(useLessons().data ?? [], lessonIds);
   const nextUnlock = findNextUnlock(lessons);
   if (!fighterStyle || lessons.length === 0) return null;
 

@@ -31,7 +31,8 @@ export function CategoryScreen() {
 function CategoryDetails({ category }: { category: CriterionCategory }) {
   const statsQuery = useProfileStats();
   const categoryQuery = useCategoryStats(category);
-  const lessons = selectLessonsById(useLessons().data ?? [], categoryQuery.data?.lessonIds ?? []);
+  const lessonsQuery = useLessons();
+  const lessons = selectLessonsById(lessonsQuery.data ?? [], categoryQuery.data?.lessonIds ?? []);
   const weakestLessonId = categoryQuery.data?.criteria[0]?.lessonId;
   const lessonToTrain =
     lessons.find((lesson) => lesson.id === weakestLessonId) ?? selectLessonToTrain(lessons);
@@ -48,7 +49,7 @@ function CategoryDetails({ category }: { category: CriterionCategory }) {
             {stats.trends.some((trend) => trend.category === category && trend.points.length > 0) && (
               <TrendCard trends={stats.trends} category={category} />
             )}
-            <QueryContent query={categoryQuery}>
+            <QueryContent query={categoryQuery} isCompact>
               {({ bestClip, latestClip, criteria }) => (
                 <>
                   {bestClip && latestClip && <CategoryClips bestClip={bestClip} latestClip={latestClip} />}
@@ -65,7 +66,9 @@ function CategoryDetails({ category }: { category: CriterionCategory }) {
                       <CriterionAverageList criteria={criteria} />
                     </>
                   )}
-                  <CategoryLessons lessons={lessons} />
+                  <QueryContent query={lessonsQuery} isCompact>
+                    {() => <CategoryLessons lessons={lessons} />}
+                  </QueryContent>
                 </>
               )}
             </QueryContent>

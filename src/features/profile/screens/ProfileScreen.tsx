@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { useProfile } from '@/features/account';
+import { selectLessonsById, useLessons } from '@/features/lessons';
 import { TabScreenLayout } from '@/navigation/TabScreenLayout';
 import { IconButton } from '@/shared/ui/IconButton';
 import { QueryContent } from '@/shared/ui/QueryContent';
@@ -20,6 +21,7 @@ import { useProfileStats } from '../queries/useStats';
 export function ProfileScreen() {
   const profile = useProfile().data;
   const statsQuery = useProfileStats();
+  const lessonsQuery = useLessons();
   if (!profile) return null;
 
   return (
@@ -35,7 +37,7 @@ export function ProfileScreen() {
       }
       hero={<FighterCard profile={profile} />}
     >
-      <QueryContent query={statsQuery}>
+      <QueryContent query={statsQuery} isCompact>
         {(stats) => (
           <>
             {stats.resultCount === 0 ? (
@@ -48,7 +50,9 @@ export function ProfileScreen() {
               </>
             )}
             <WeaponsCard weapons={stats.weapons} />
-            <StylePathCard lessonIds={stats.stylePathLessonIds} />
+            <QueryContent query={lessonsQuery} isCompact>
+              {(lessons) => <StylePathCard lessons={selectLessonsById(lessons, stats.stylePathLessonIds)} />}
+            </QueryContent>
             {stats.trainingDayCount > 0 && (
               <TrainingDaysCard stats={stats} streakWeeks={profile.streakWeeks} />
             )}

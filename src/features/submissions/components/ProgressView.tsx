@@ -12,6 +12,7 @@ import { ProgressHero } from './ProgressHero';
 import { StageList } from './StageList';
 import { useSubmissionActions } from './useSubmissionActions';
 import type { LiveSubmission } from '../domain/submissionSummary';
+import { getUploadPercentage } from '../domain/upload';
 
 /** Long enough to see the last stage finish. */
 const DONE_DISPLAY_MS = 500;
@@ -26,6 +27,7 @@ const ANNOUNCEMENTS: Partial<Record<LiveSubmission['status'], string>> = {
 export function ProgressView({ submission }: { submission: LiveSubmission }) {
   const { id, status, lessonTitle, upload } = submission;
   const { runAction, isBusy, discardSheet } = useSubmissionActions(submission, 'screen');
+  const isLastByteSent = upload !== undefined && getUploadPercentage(upload) === 100;
   const isFocused = useIsFocused();
   useAnnouncement(ANNOUNCEMENTS[status]);
 
@@ -41,7 +43,13 @@ export function ProgressView({ submission }: { submission: LiveSubmission }) {
       hasServerData={false}
       footer={
         status === 'uploading' ? (
-          <Button label="Cancel" variant="secondary" isBusy={isBusy} onPress={() => runAction('cancel')} />
+          <Button
+            label="Cancel"
+            variant="secondary"
+            isBusy={isBusy}
+            isDisabled={isLastByteSent}
+            onPress={() => runAction('cancel')}
+          />
         ) : (
           <ButtonRow>
             {status === 'draft' && (

@@ -39,6 +39,12 @@ test('cancels a running upload', async () => {
   expect(getUploads()).toEqual([{ draft, status: 'cancelled' }]);
 });
 
+test('disables Cancel once the last byte is sent', () => {
+  renderUploads({ draft, status: 'uploading', sentBytes: draft.sizeBytes });
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
 test('says that an offline capture is saved as a draft', () => {
   onlineManager.setOnline(false);
 
