@@ -69,7 +69,7 @@ function createShape(
 export const PHYSIQUES = {
   maleLight: {
     ...createShape('male', { asian: 0.1, caucasian: 0.9 }),
-    skinColor: '#BF8C72',
+    skinColor: '#C6957B',
     hairColor: '#4A3020',
     hairstyle: { type: 'crop', length: 0.02 },
   },
@@ -93,7 +93,7 @@ export const PHYSIQUES = {
   },
   femaleLight: {
     ...createShape('female', { asian: 0.3, caucasian: 0.7 }),
-    skinColor: '#C49278',
+    skinColor: '#C8987E',
     hairColor: '#4B2C1C',
     hairstyle: { type: 'bun', elevation: 46 },
   },
