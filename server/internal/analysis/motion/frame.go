@@ -182,11 +182,6 @@ func (f *frame) wristHeight(side bodySide) float64 {
 	return f.armOffset(wrist, side).Y
 }
 
-// hipHeight returns how far the mid-hip is above the lower ankle, in L. It is near 1 standing and 0.5 in a squat.
-func (f *frame) hipHeight() float64 {
-	return -min(f.legOffset(ankle, left).Y, f.legOffset(ankle, right).Y)
-}
-
 func convertToDegrees(radians float64) float64 {
 	return radians * 180 / math.Pi
 }

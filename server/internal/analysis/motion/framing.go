@@ -38,6 +38,8 @@ const (
 	maxTorsoLengthError = 0.35
 	// maxOutlierDistance, in T, is how far a joint may be from its 3-frame median.
 	maxOutlierDistance = 0.35
+	// minRaisedLegVisibility is below that of a far leg that is tracked correctly.
+	minRaisedLegVisibility = 0.55
 	// maxImplausibleFraction is the share of a movement's frames that may be implausible.
 	maxImplausibleFraction = 0.3
 )
@@ -50,7 +52,7 @@ func (e event) findFramingFault() string {
 	switch {
 	case !e.isSideOn():
 		return DetailNotSideOn
-	case e.movementFrames().fraction(e.isImplausible) > maxImplausibleFraction:
+	case e.movementFrames().fraction(e.isImplausible) > maxImplausibleFraction, e.hasLostLeg():
 		return DetailLowConfidence
 	default:
 		return ""
@@ -124,6 +126,13 @@ func (e event) isSideOn() bool {
 	feetPointAlong := e.setup.median(func(f *frame) float64 { return (f.footDirection(left) + f.footDirection(right)) / 2 }) >= minSideOnFoot
 	isFaceTurned := min(headYaw, e.plateauFrames().median((*frame).headYaw)) <= maxCoveredHeadYaw
 	return reachesAcross && feetPointAlong || isFaceTurned && (reachesAcross || feetPointAlong)
+}
+
+// hasLostLeg reports whether the model guesses the raised leg, as it does against a backlight or a busy background.
+func (e event) hasLostLeg() bool {
+	return e.part == leg && e.plateauFrames().median(func(f *frame) float64 {
+		return (f.visibility(knee, f.raisedSide()) + f.visibility(ankle, f.raisedSide())) / 2
+	}) < minRaisedLegVisibility
 }
 
 // isImplausible reports whether the torso or the acting limb has a length or a jump that no body has.

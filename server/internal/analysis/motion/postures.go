@@ -8,6 +8,10 @@ const (
 	// maxStanceLeanAngle, in degrees, is further forward than a stance from which to lean back.
 	maxStanceLeanAngle = 20
 
+	// Limits of a standing body, in L.
+	minStandingHipHeight = 0.68
+	maxHipTravel         = 0.22
+
 	// minHoldMs is the shortest held stance.
 	minHoldMs = 1200
 	// maxRaisedWristDrop, in T, takes in a guard that has sagged to the stomach.
@@ -42,11 +46,23 @@ func (e event) fitLeanBack() fit {
 	)
 }
 
+// isSquat reports whether the hips are low at the peak, or sink and rise further than in any strike or stance.
+func (e event) isSquat() bool {
+	frames := e.movementFrames()
+	return e.peakFrames().median(readHipHeight) < minStandingHipHeight ||
+		frames.quantile(0.9, readHipHeight)-frames.quantile(0.1, readHipHeight) > maxHipTravel
+}
+
+// readHipHeight returns how far the mid-hip is above the lower ankle, in L.
+func readHipHeight(f *frame) float64 {
+	return -min(f.legOffset(ankle, left).Y, f.legOffset(ankle, right).Y)
+}
+
 // isInStance reports whether the person stands on both feet with the near arm bent and raised, however badly.
 func (f *frame) isInStance() bool {
 	nearSide := selectSide(window{f}, (*frame).armVisibility)
 	return f.wristDrop(nearSide) <= maxRaisedWristDrop && f.elbowAngle(nearSide) <= maxLoadedElbowAngle &&
-		f.hipHeight() >= minStandingHipHeight && f.raisedLegLift() <= maxStepLift
+		f.raisedLegLift() <= maxStepLift
 }
 
 // detectHolds returns an event for each time that the stance is held. It bridges dropouts of the model.
@@ -81,7 +97,7 @@ func (e event) fitStance() fit {
 	isLive := measureSpan(surroundings, limbSignal((*frame).wristDrop).bindSide(nearSide)) >= minGuardRaise ||
 		measureSpan(surroundings, limbSignal(readHipForwardOffset).bindSide(nearSide)) >= minSway
 
-	return requireAll(isOnTheSpot, isLive)
+	return requireAll(isOnTheSpot, isLive, !e.isSquat())
 }
 
 // measureSpan returns the difference between the highest and lowest values of read, without jitter.

@@ -16,6 +16,8 @@ const (
 	// visibilityRadiusMs is how far from its phase a joint's visibility is judged.
 	visibilityRadiusMs = 200
 
+	// minLegRiseMs is less than any leg takes to rise. In a shorter rise, the model missed the load.
+	minLegRiseMs    = 50
 	followThroughMs = 250
 	// The landing phase lies between these times after the limb is back.
 	landingStartMs, landingEndMs = 100, 500
@@ -33,8 +35,8 @@ type Reading struct {
 	// TimeMs is the time of the frame that shows the value, and LandmarkIndex the joint to look at in it.
 	TimeMs        int
 	LandmarkIndex int
-	// ActionStartMs is the time at which the measured action of a combination starts.
-	ActionStartMs int
+	// ActionStartMs and ActionEndMs bound the measured action, which in a combination is part of the repetition.
+	ActionStartMs, ActionEndMs int
 
 	sample sample
 	target targetShape
@@ -48,14 +50,14 @@ func (repetition Repetition) Measure(measurement Measurement) (reading Reading, 
 		return e.measureDuration(definition)
 	}
 
-	frames, isInClip := e.selectPhaseFrames(measurement.Phase)
+	frames, isShown := e.selectPhaseFrames(measurement.Phase)
 	side := e.selectLimb(measurement.Limb, frames)
 	if measurement.Phase == PhasePeak {
 		frames = e.selectVisiblePeakFrames(definition.joint, side)
 	} else {
 		frames = e.selectVisibleFrames(frames, definition.joint, side)
 	}
-	if !isInClip || len(frames) == 0 {
+	if !isShown || len(frames) == 0 {
 		return Reading{}, false
 	}
 
@@ -66,6 +68,7 @@ func (repetition Repetition) Measure(measurement Measurement) (reading Reading, 
 		TimeMs:        f.timeMs,
 		LandmarkIndex: f.trackIndex(definition.joint, side),
 		ActionStartMs: e.startMs,
+		ActionEndMs:   e.endMs,
 		sample:        sample{event: e, frame: f, side: side, position: f.point(definition.joint, side), value: read(f)},
 		target:        definition.target,
 	}, true
@@ -90,22 +93,23 @@ func (reading Reading) BuildTargetPolygon(minValue, maxValue float64) [][2]float
 func (e event) measureDuration(definition metricDefinition) (Reading, bool) {
 	startMs, endMs, isKnown := definition.measureInterval(e)
 	actingJoint := map[bodyPart]joint{noPart: shoulder, torso: shoulder, arm: wrist, leg: ankle}[e.part]
-	f := e.frames.slice((startMs+endMs)/2, endMs)[0]
+	f := e.preferPlausible(e.frames.slice((startMs+endMs)/2, endMs))[0]
 	return Reading{
 		Value:         float64(endMs - startMs),
 		TimeMs:        f.timeMs,
 		LandmarkIndex: f.trackIndex(actingJoint, e.actingSide),
 		ActionStartMs: e.startMs,
+		ActionEndMs:   e.endMs,
 	}, isKnown
 }
 
-// selectPhaseFrames returns the frames of a phase. isInClip is false when the clip ends too early to show it.
-func (e event) selectPhaseFrames(phase Phase) (frames window, isInClip bool) {
+// selectPhaseFrames returns the frames of a phase. isShown is false when the track does not show it.
+func (e event) selectPhaseFrames(phase Phase) (frames window, isShown bool) {
 	switch phase {
 	case PhaseSetup:
 		return e.setup, true
 	case PhaseLoad:
-		return e.frames.slice(e.startMs-punchStepMs, e.peakMs), true
+		return e.frames.slice(e.startMs-punchStepMs, e.peakMs), e.part != leg || e.plateauStartMs-e.startMs >= minLegRiseMs
 	case PhaseFollowThrough:
 		return e.frames.slice(e.peakMs, e.peakMs+followThroughMs), true
 	case PhaseHold:
@@ -154,11 +158,17 @@ func (e event) selectVisibleFrames(frames window, j joint, side bodySide) []*fra
 	if j == toe && e.allFrames().median((*frame).headYaw) > maxHeadYaw {
 		return nil
 	}
-	visibleFrames := frames.filter(func(f *frame) bool { return readVisibility(f) >= minVisibility && e.isInImage(f.point(j, side)) })
-	if plausibleFrames := slices.DeleteFunc(slices.Clone(visibleFrames), e.isImplausible); len(plausibleFrames) > 0 {
+	return e.preferPlausible(frames.filter(func(f *frame) bool {
+		return readVisibility(f) >= minVisibility && e.isInImage(f.point(j, side))
+	}))
+}
+
+// preferPlausible returns the plausible ones of frames, or all of them when there is none.
+func (e event) preferPlausible(frames []*frame) []*frame {
+	if plausibleFrames := slices.DeleteFunc(slices.Clone(frames), e.isImplausible); len(plausibleFrames) > 0 {
 		return plausibleFrames
 	}
-	return visibleFrames
+	return frames
 }
 
 // selectVisiblePeakFrames returns the frames nearest to the peak that show the joint. It may return none.

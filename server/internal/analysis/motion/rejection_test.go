@@ -60,6 +60,15 @@ func buildSquats(t *testing.T) posetrack.Track {
 	})
 }
 
+// buildHalfSquats keeps the hands up in front of the chest, much like a guard.
+func buildHalfSquats(t *testing.T) posetrack.Track {
+	return animate(t, func(frame *posetrack.Frame, phase float64) {
+		for side := range 2 {
+			poseLimb(frame, posetrack.LeftHip+side, 1.5*boneLength, 65*phase, -25*phase)
+		}
+	})
+}
+
 func buildArmSwing(t *testing.T, upperDegrees, lowerDegrees float64) posetrack.Track {
 	return animate(t, func(frame *posetrack.Frame, phase float64) {
 		poseLimb(frame, posetrack.LeftShoulder, boneLength, upperDegrees*phase, lowerDegrees*phase)
@@ -79,6 +88,7 @@ func TestEverydayMovementIsNoRepetitionOfAnyLesson(t *testing.T) {
 		"standing with jitter": addJitter(buildStill(t), 6),
 		"walking":              buildWalk(t),
 		"squats":               buildSquats(t),
+		"half squats":          buildHalfSquats(t),
 		"waving":               buildArmSwing(t, 140, 190),
 		"pointing":             buildArmSwing(t, 90, 90),
 	}
@@ -161,6 +171,14 @@ func TestLimbThatJumpsBetweenFramesIsLowConfidence(t *testing.T) {
 	track := testtrack.EditFrames(testtrack.ReadReference(t, "lead_teep"), func(frame *posetrack.Frame) {
 		kneeOffset = -kneeOffset
 		frame.Landmarks[posetrack.LeftKnee].Y += kneeOffset
+	})
+
+	assertRejection(t, track, "lead_teep", motion.CodeNoPose, motion.DetailLowConfidence)
+}
+
+func TestKickingLegThatTheModelGuessesIsLowConfidence(t *testing.T) {
+	track := testtrack.EditFrames(testtrack.ReadReference(t, "lead_teep"), func(frame *posetrack.Frame) {
+		frame.Landmarks[posetrack.LeftKnee].Visibility, frame.Landmarks[posetrack.LeftAnkle].Visibility = 0.4, 0.4
 	})
 
 	assertRejection(t, track, "lead_teep", motion.CodeNoPose, motion.DetailLowConfidence)

@@ -36,6 +36,10 @@ func tiltPhone(track posetrack.Track, degrees float64) posetrack.Track {
 	})
 }
 
+func foreshorten(track posetrack.Track) posetrack.Track {
+	return testtrack.EditLandmarks(track, func(landmark *posetrack.Landmark, _ int) { landmark.X *= math.Cos(math.Pi / 4) })
+}
+
 func shakePhone(track posetrack.Track) posetrack.Track {
 	return testtrack.EditLandmarks(track, func(landmark *posetrack.Landmark, timeMs int) {
 		landmark.X += 0.015 * math.Sin(float64(timeMs)/300)
@@ -64,10 +68,11 @@ func assertPass(t *testing.T, track posetrack.Track, lessonID string, expectedRe
 
 func TestReferencePassesHoweverItIsFilmed(t *testing.T) {
 	conditions := map[string]func(posetrack.Track) posetrack.Track{
-		"tilted left":  func(track posetrack.Track) posetrack.Track { return tiltPhone(track, -5) },
-		"tilted right": func(track posetrack.Track) posetrack.Track { return tiltPhone(track, 5) },
-		"hand-held":    shakePhone,
-		"with jitter":  func(track posetrack.Track) posetrack.Track { return addJitter(track, 3) },
+		"tilted left":                 func(track posetrack.Track) posetrack.Track { return tiltPhone(track, -5) },
+		"tilted right":                func(track posetrack.Track) posetrack.Track { return tiltPhone(track, 5) },
+		"foreshortened by a 45° turn": foreshorten,
+		"hand-held":                   shakePhone,
+		"with jitter":                 func(track posetrack.Track) posetrack.Track { return addJitter(track, 3) },
 		"at an uneven rate": func(track posetrack.Track) posetrack.Track {
 			return dropFrames(track, func(timeMs int) bool { return timeMs%100 == 0 })
 		},

@@ -17,8 +17,8 @@ const (
 	blendMs = 150
 	// marginMs is how long a held fault lasts on each side of the measured frame, at least.
 	marginMs = 400
-	// hoverMs is how long an elbow that does not cut down stays near its highest point.
-	hoverMs = 1500
+	// An elbow that does not cut down takes hoverMs longer over the first cutStartMs of its descent.
+	cutStartMs, hoverMs = 100, 1300
 )
 
 // SelectFaultyValue returns the value that scores 40: a clear fault, and milder than limit.Faulty.
@@ -49,7 +49,7 @@ func InjectFault(
 	case motion.MetricPeakInterval:
 		return Pause(track, reading.TimeMs, int(faultyValue-reading.Value)), true
 	case motion.MetricElbowDescent:
-		return Stretch(track, repetition.PeakMs(), repetition.PeakMs()+marginMs/2, hoverMs), true
+		return Stretch(track, repetition.PeakMs(), repetition.PeakMs()+cutStartMs, hoverMs), true
 	default:
 		return selectEdit(measurement).apply(track, repetition, reading, faultyValue), true
 	}
@@ -74,7 +74,9 @@ func (e edit) apply(track posetrack.Track, repetition motion.Repetition, reading
 		b := b.withFrame(&track.Frames[index])
 		switch timeMs := b.frame.TimeMs; e.mode {
 		case scaleMovement, scaleDisplacement:
-			e.increase(b, (faultyValue-reading.Value)*(e.read(b)-restValue)/(peakValue-restValue))
+			if isLastAction := reading.ActionEndMs == repetition.EndMs(); isLastAction || timeMs <= reading.ActionEndMs {
+				e.increase(b, (faultyValue-reading.Value)*(e.read(b)-restValue)/(peakValue-restValue))
+			}
 		case holdBeforeRepetition, holdAtPeak, holdDuringRepetition:
 			msOutside := max(holdStartMs-timeMs, timeMs-holdEndMs, 0)
 			e.increase(b, (faultyValue-e.read(b))*max(1-float64(msOutside)/blendMs, 0))

@@ -5,62 +5,55 @@ import (
 	"slices"
 )
 
-// Lengths are in T.
+// Lengths in T.
 const (
 	// minArmTravel is above the sway of a guard.
 	minArmTravel = 0.25
-	// minArmAdvance is further out than an elbow in a guard, and committedElbowAdvance is near shoulder height.
-	minArmAdvance         = -0.05
+	// minArmAdvance is further out than an arm in a guard.
+	minArmAdvance = -0.05
+	// committedElbowAdvance is that of an elbow near shoulder height.
 	committedElbowAdvance = 0.31
 	// minRestClearance is how far a strike goes beyond the arm's usual position. An arm that comes back to the guard
 	// after the other one's strike travels as far, but stops there.
 	minRestClearance = 0.18
-	restRadiusMs     = 2000
-	// committedSpeed, in T per second, is twice that of a hand that steadies a bag.
-	committedSpeed  = 6
-	speedIntervalMs = 100
-	// guardReach is that of a wrist in a tight guard. A hand further back has returned no more than that.
-	guardReach = 0.3
-	// minPunchReach is beyond a wrist in a guard, and minExtendedReach is beyond a bent arm.
-	minExtendedReach = 0.75
-	minPunchReach    = 0.52
-	// minPunchWristLead and maxElbowWristLead bound how far the wrist is ahead of its elbow.
-	minPunchWristLead = 0.05
-	maxElbowWristLead = 0.1
-	// minPunchHeight and maxStrikeHeight bound the wrist's height over the shoulders. A wave is higher, a swing lower.
-	minPunchHeight, maxStrikeHeight = -0.6, 0.8
-	// minUppercutRise is how far the wrist climbs, and minUppercutForearm how far it ends above its elbow.
-	minUppercutRise    = 0.15
-	minUppercutForearm = 0.2
-	// minUppercutHeight is how far above the shoulders the wrist ends.
-	minUppercutHeight = 0.02
+	// minExtendedReach is beyond the wrist of a bent arm.
+	minExtendedReach = 0.66
+	// maxStrikeHeight is how far above the shoulders a wrist gets in a strike. A wave is higher.
+	maxStrikeHeight = 0.8
 	// minArmDifference is how much a striking arm's shape differs from the other arm's.
 	minArmDifference = 0.22
-	// minPunchRotation is the shoulder turn that shows a punch when the model lays the hidden arm along it.
+	// minPunchRotation is a shoulder turn that only a strike has.
 	minPunchRotation = 0.45
 )
 
+// Speeds in T per second.
 const (
-	// maxLoadedElbowAngle, in degrees, is more bent than a hanging arm.
-	maxLoadedElbowAngle = 135
-	// minStandingHipHeight, in L, is lower than any stance and higher than a squat.
-	minStandingHipHeight = 0.68
-	// punchStepMs is how long before the arm moves a step into a punch starts.
-	punchStepMs = 200
-	// minSpeedFraction of the median speed is slower than any strike of one set.
+	// committedSpeed is well above that of a hand that steadies a bag.
+	committedSpeed = 6.0
+	// minThrownSpeed is above that of an arm that is placed in a guard.
+	minThrownSpeed = 5.5
+	// minSpeedFraction of a clip's median speed is slower than any of its strikes.
 	minSpeedFraction = 0.42
+)
+
+const (
+	// speedIntervalMs spans three frames, so that jitter does not read as speed.
+	speedIntervalMs = 100
+	// restRadiusMs is the time on each side of an event that shows the arm's usual position.
+	restRadiusMs = 2000
+	// punchStepMs is how long before the arm moves a step or a wind-up starts.
+	punchStepMs = 200
 	// maxArmDropoutMs is the longest time for which the model loses an outstretched arm.
 	maxArmDropoutMs = 100
 	// simultaneousMs is the interval within which the peaks of both arms are one movement.
 	simultaneousMs = 150
-	// minLongGuardMs and maxPunchHoldMs overlap, so that a punch that is left out fails on its return.
-	minLongGuardMs = 600
-	maxPunchHoldMs = 2500
-	// An arm that goes out at under minThrownSpeed (T per second) and stays for over maxPlacedHoldMs is no strike.
-	minThrownSpeed  = 5.5
-	maxPlacedHoldMs = 900
-	// minPunchElbowAngle, in degrees, is more open than an arm in a guard.
-	minPunchElbowAngle = 70
+	// A placed arm that stays out longer than maxPlacedHoldMs is no strike. A thrown one has maxThrownHoldMs, so that
+	// a punch that is left out fails on its return.
+	maxPlacedHoldMs, maxThrownHoldMs = 900, 3000
+	// maxBentHoldMs is longer than an elbow strike is left out.
+	maxBentHoldMs = 1800
+	// maxLoadedElbowAngle, in degrees, is more bent than a hanging arm.
+	maxLoadedElbowAngle = 135
 )
 
 func (s *sequence) detectArmEvents() []event {
@@ -98,7 +91,8 @@ func (e event) isCommittedArmStrike() bool {
 
 // isGuardRaise reports whether a bent arm goes up and stays there.
 func (e event) isGuardRaise() bool {
-	return e.measureReach() < minExtendedReach && (e.isHeld() || e.isTentative && !e.hasReturned)
+	return e.measureReach() < minExtendedReach &&
+		(e.isHeld() || e.plateauMs() > maxBentHoldMs || e.isTentative && !e.hasReturned)
 }
 
 // removeSlowReaches removes the events that are far slower than the clip's strikes, such as a hand on the bag.
@@ -112,7 +106,7 @@ func removeSlowReaches(events []event) []event {
 }
 
 func (e event) isHeld() bool {
-	return e.plateauMs() > maxPunchHoldMs || e.plateauMs() > maxPlacedHoldMs && e.measureSpeed() < minThrownSpeed
+	return e.plateauMs() > maxThrownHoldMs || e.plateauMs() > maxPlacedHoldMs && e.measureSpeed() < minThrownSpeed
 }
 
 func (e event) leavesGuard() bool {
@@ -127,7 +121,9 @@ func (e event) isOneArmStrike() bool {
 	isLoaded := surroundings.min(e.bindActing((*frame).elbowAngle)) <= maxLoadedElbowAngle ||
 		e.setup.median(e.bindActing((*frame).armVisibility)) < minHandVisibility
 	isOverhead := e.movementFrames().max(e.bindActing((*frame).wristHeight)) > maxStrikeHeight
-	return isLoaded && !isOverhead && !e.movesBothArms() && e.peakFrames().median((*frame).hipHeight) >= minStandingHipHeight
+	// A lunging punch lowers the hips too, but is faster than the arms of a squat.
+	isSquat := e.isSquat() && e.measureSpeed() < committedSpeed
+	return isLoaded && !isOverhead && !isSquat && !e.movesBothArms()
 }
 
 // movesBothArms reports whether the other arm has the same shape, pointing either way. The model often lays a hidden
@@ -158,56 +154,4 @@ func (e event) measureSpeed() float64 {
 		earlier := e.frames.slice(f.timeMs-speedIntervalMs, f.timeMs)[0]
 		return (readAdvance(f) - readAdvance(earlier)) * 1000 / float64(max(f.timeMs-earlier.timeMs, 1))
 	})
-}
-
-// isPunch needs the peak of a punch.
-func (e event) isPunch() bool {
-	peak, side := e.peakFrames().findMax(e.bindActing((*frame).wristReach)), e.actingSide
-	return peak.wristReach(side) >= minPunchReach &&
-		peak.forearm(side).X >= minPunchWristLead && peak.elbowAngle(side) >= minPunchElbowAngle &&
-		peak.wristHeight(side) >= minPunchHeight
-}
-
-func (e event) isUppercut() bool {
-	readWristHeight := e.bindActing((*frame).wristHeight)
-	rise := e.peakFrames().max(readWristHeight) - e.approachFrames().min(readWristHeight)
-	wristLead, forearmHeight := e.measureForearm()
-	return rise >= minUppercutRise && e.peakFrames().max(readWristHeight) >= minUppercutHeight &&
-		forearmHeight >= minUppercutForearm && wristLead >= -forearmHeight/2
-}
-
-// measureForearm returns how far the wrist is ahead of its elbow, and above it, at the peak.
-func (e event) measureForearm() (wristLead, forearmHeight float64) {
-	return e.peakFrames().median(func(f *frame) float64 { return f.forearm(e.actingSide).X }),
-		e.peakFrames().median(func(f *frame) float64 { return f.forearm(e.actingSide).Y })
-}
-
-func (e event) fitPunch() fit {
-	return requireAll(e.isPunch(), !e.isHeld())
-}
-
-func (e event) fitUppercut() fit {
-	return requireAll(e.isUppercut(), !e.isHeld())
-}
-
-func (e event) fitElbow() fit {
-	wristLead, _ := e.measureForearm()
-	return requireAll(wristLead <= maxElbowWristLead, !e.isUppercut(), !e.isHeld())
-}
-
-func (e event) fitLongGuard() fit {
-	return requireAll(e.isPunch(), e.plateauMs() >= minLongGuardMs)
-}
-
-// locatePunchPeak returns e with the timings of the wrist, which comes back to the guard before the elbow settles.
-func (e event) locatePunchPeak() event {
-	readReach := func(f *frame) float64 { return max(f.wristReach(e.actingSide), guardReach) }
-	peak := e.movementFrames().findMax(readReach)
-	e.pulse = measurePulse(e.frames.slice(e.setup.startMs(), e.nextStartMs), e.frames.bridgeDips(readReach, maxArmDropoutMs), peak)
-	return e
-}
-
-func (e event) locateHighestElbow() event {
-	e.peakMs = e.movementFrames().findMax(e.bindActing(readElbowHeight)).timeMs
-	return e
 }
