@@ -45,7 +45,8 @@ criteria:
     category: rotation
     weight: 1
     passThreshold: 60
-    measurement: { metric: shoulder_rotation_ratio, limb: strike, phase: peak, statistic: max, actionIndex: 1 }
+    measurement:
+      { metric: shoulder_rotation_ratio, limb: strike, phase: peak, statistic: max, actionIndex: 1 }
     range:
       low: { faulty: 0.3, good: 0.6, ideal: 1.15 }
     wording:
