@@ -36,17 +36,27 @@ export function useVideo(source: VideoSource, options: VideoOptions): Video {
   const [loadedPlayer, setLoadedPlayer] = useState<VideoPlayer | null>(null);
   const [durationMs, setDurationMs] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
+  const [restartCount, setRestartCount] = useState(0);
   const isActive = useIsFocused() && source !== null && !hasFailed;
   const player = useVideoPlayer(isActive ? source : null, (newPlayer) =>
     configurePlayer(newPlayer, isLooping),
   );
   const isLoaded = loadedPlayer === player;
 
-  function seekTo(timeMs: number) {
+  function setPosition(timeMs: number) {
     clock.setState(isLoaded ? snapToFrame(frames, timeMs) : timeMs);
     if (isLoaded) seekPlayer(player, clock.getState());
   }
-  const seekToClock = useEffectEvent(() => seekTo(clock.getState()));
+  const seekToClock = useEffectEvent(() => setPosition(clock.getState()));
+
+  function seekTo(timeMs: number) {
+    // The caller may be pausing too. Until the next render says so, the player must not run past `timeMs`.
+    if (isLoaded && mode === 'playing') {
+      stopPlayer(player);
+      setRestartCount((count) => count + 1);
+    }
+    setPosition(timeMs);
+  }
 
   useEffect(() => {
     function recordStatus({ status }: { status: VideoPlayerStatus }) {
@@ -81,7 +91,7 @@ export function useVideo(source: VideoSource, options: VideoOptions): Video {
       subscription.remove();
       stopPlayer(player);
     };
-  }, [player, clock, isLoaded, mode, rate]);
+  }, [player, clock, isLoaded, mode, rate, restartCount]);
 
   const loadStatus = isLoaded ? 'ready' : 'loading';
   return {
