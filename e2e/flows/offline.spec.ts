@@ -92,7 +92,7 @@ test('a seen lesson, History, a result and the profile open offline after a cold
   await page.goto('/history');
   await expect(page.getByRole('button', { name: /^Jab.*(Pass|Fail)/ })).toBeVisible();
   await expect(
-    page.getByText('You’re offline. Showing what’s saved.').filter({ visible: true }),
+    page.getByText('You’re offline. Updates resume when you reconnect.').filter({ visible: true }),
   ).toBeVisible();
   await openTab(page, 'Profile');
   await expect(page.getByRole('heading', { name: 'Technique' })).toBeVisible();
