@@ -3,6 +3,7 @@ package video
 import (
 	"context"
 	"fmt"
+	"runtime/debug"
 	"slices"
 	"strconv"
 )
@@ -46,6 +47,8 @@ const toneMapFilter = "setparams=colorspace=bt2020nc:color_primaries=bt2020," +
 // EncodePlaybackCopy writes an upright SDR H.264 MP4 of at most 720p, without audio or metadata, to outputPath.
 // Its frames and timestamps are those that DecodeFrames gives for inputPath.
 func EncodePlaybackCopy(ctx context.Context, inputPath, outputPath string) error {
+	// The analysed frames would otherwise stay resident beside the encoder, which is the worker's memory peak.
+	debug.FreeOSMemory()
 	if err := transcodeClip(ctx, inputPath, outputPath, playbackFormat, 0); err != nil {
 		return fmt.Errorf("encode playback copy: %w", err)
 	}
