@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"mongkon/server/internal/analysis/scoring"
@@ -35,14 +36,20 @@ type CategoryProgress struct {
 	StartingScore *int
 }
 
-// GetStats returns the user's statistics at now.
+// GetStats returns the user's statistics at now. It queries concurrently, so db must not be a transaction.
 func GetStats(db *gorm.DB, userID uuid.UUID, now time.Time) (Stats, error) {
-	state, err := loadTrainingState(db, userID, now)
-	if err != nil {
-		return Stats{}, err
-	}
-	history, err := loadScoreHistory(db, userID)
-	if err != nil {
+	var state trainingState
+	var history []scoreHistoryEntry
+	var group errgroup.Group
+	group.Go(func() (err error) {
+		state, err = loadTrainingState(db, userID, now)
+		return err
+	})
+	group.Go(func() (err error) {
+		history, err = loadScoreHistory(db, userID)
+		return err
+	})
+	if err := group.Wait(); err != nil {
 		return Stats{}, err
 	}
 	milestones, err := loadMilestones(db, state)
