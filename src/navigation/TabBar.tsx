@@ -80,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 4,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

@@ -28,6 +28,7 @@ export const lightColors = {
   textSecondary: '#6F6F6F',
   divider: '#ECECEF',
   border: '#CACCCD',
+  floatingBorder: '#ECECEF',
   pass: '#15803D',
   passFill: '#EAF8EE',
   fail: '#B80E10',
@@ -52,6 +53,8 @@ export const darkColors: Colors = {
   textSecondary: '#B0B4BA',
   divider: '#2E3135',
   border: '#4A4A50',
+  // A shadow does not show on dark cards, so the border lifts the tab bar off them.
+  floatingBorder: '#5A5B62',
   pass: '#34D399',
   passFill: '#12372A',
   fail: '#FF6B6D',

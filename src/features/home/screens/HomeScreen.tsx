@@ -21,7 +21,7 @@ export function HomeScreen() {
   return (
     <TabScreenLayout title="Home" hero={profile && <LevelSummary profile={profile} />}>
       <PendingSubmissions />
-      <QueryContent query={lessonsQuery} skeleton={<Skeleton blockHeights={[228]} rowCount={3} />}>
+      <QueryContent query={lessonsQuery} isCompact skeleton={<Skeleton blockHeights={[228]} rowCount={3} />}>
         {(lessons) => (
           <>
             <RecommendedLessonCard />
