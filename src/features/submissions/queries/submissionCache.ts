@@ -6,7 +6,7 @@ import { queryKeys } from '@/infrastructure/query/queryKeys';
 import type { SubmissionFilters } from '../api/submissionsApi';
 import { compareNewestFirst, matchesFilters } from '../domain/submissionSummary';
 
-const LIST_KEY_PREFIX = [...queryKeys.submissions, 'list'];
+export const LIST_KEY_PREFIX = [...queryKeys.submissions, 'list'];
 export const DETAIL_KEY_PREFIX = [...queryKeys.submissions, 'detail'];
 
 export function getListKey(filters: SubmissionFilters) {

@@ -84,6 +84,26 @@ test('invalidates the profile when a verdict arrives', async () => {
   expect(queryClient.getQueryState(queryKeys.profile)?.isInvalidated).toBe(true);
 });
 
+test('invalidates the profile for the verdict of a submission that was never seen pending', async () => {
+  const { sockets, queryClient } = await renderHome();
+
+  sockets[0]?.receiveEvent({ type: 'submission_changed', submissionId: 'submission-2', status: 'done' });
+  await advanceTime(10);
+
+  expect(queryClient.getQueryState(queryKeys.profile)?.isInvalidated).toBe(true);
+});
+
+test('lists a submission that was made while the socket was closed', async () => {
+  const { sockets } = await renderHome(buildSubmission());
+  const missedSubmission = buildSubmissionWithStatus('analysing', { id: 'submission-2' });
+  fakeApi.onGet('/submissions').reply(200, buildSubmissionList([missedSubmission]));
+
+  sockets[0]?.receiveEvent({ type: 'ready' });
+  await advanceTime(10);
+
+  expect(screen.getByText('Analysing')).toBeOnTheScreen();
+});
+
 test('drops a submission that another phone deleted', async () => {
   const { sockets } = await renderHome();
   expect(screen.getByText('Analysing')).toBeOnTheScreen();
